@@ -1,0 +1,6 @@
+export { suggestTransfers } from './balances/transfers';
+export { formatAmount } from './money/format';
+export { parseAmount } from './money/parse';
+export type { Result } from './result';
+export { dueDates } from './schedule/dueDates';
+export { splitByUnits } from './split/units';

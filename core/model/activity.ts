@@ -1,0 +1,39 @@
+import type { Transfer } from '@/core/balances/transfers';
+import type { SubscriptionEvent } from '@/core/subscriptions/events';
+import type { ExpenseFields } from './expense';
+import type { GroupFields } from './group';
+import type { SettlementFields } from './settlement';
+import type { Proposal } from './suggestion';
+
+type PersonVerb = 'added' | 'renamed' | 'joined' | 'left' | 'removed' | 'deactivated' | 'reactivated';
+type SuggestionVerb = 'sent' | 'accepted' | 'declined' | 'withdrawn';
+
+/** What happened. People appear by participant id, never by name. */
+export type ActivityEvent =
+  | { type: 'group.created'; after: GroupFields }
+  | { type: 'group.edited'; before: GroupFields; after: GroupFields }
+  | { type: 'group.codeRenewed' }
+  | { type: 'group.imported'; entries: number }
+  | { type: `person.${PersonVerb}`; participantId: string }
+  | { type: 'person.merged'; participantId: string; into: string }
+  | { type: 'expense.added' | 'expense.restored'; after: ExpenseFields }
+  | { type: 'expense.edited'; before: ExpenseFields; after: ExpenseFields }
+  | { type: 'expense.deleted'; before: ExpenseFields }
+  | { type: 'settlement.added'; after: SettlementFields }
+  | { type: 'settlement.deleted'; before: SettlementFields }
+  | { type: 'reminder.sent'; debt: Transfer }
+  | { type: `suggestion.${SuggestionVerb}`; proposal: Proposal; senderId: string; ownerId: string }
+  | SubscriptionEvent;
+
+/** `activity/{groupId}_{seq}_{n}` */
+export interface Activity {
+  id: string;
+  groupId: string;
+  seq: number;
+  at: number;
+  /** The participant who did it, or null for the server's own work. */
+  actorId: string | null;
+  /** The expense, settlement, subscription, participant or group that it is about. */
+  subjectId: string;
+  event: ActivityEvent;
+}
