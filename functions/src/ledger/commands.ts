@@ -1,0 +1,75 @@
+import { sendCommand, type Envelope } from '@/core/api/command';
+import { isGroupCommand, RULE_OF, type GroupCommand } from '@/core/ledger/commands';
+import { decide } from '@/core/ledger/decide';
+import { withMark } from '@/core/ledger/marks';
+import type { Group } from '@/core/model/group';
+import type { User } from '@/core/model/user';
+import { participantOf } from '@/core/people/roster';
+import { asFailure, refuse, Refused, type Refusal } from '@/core/refusal';
+import { ok, type Result } from '@/core/result';
+import { loadUser } from '../account/user';
+import { transact } from '../db/transact';
+import { serve, type Scope, type Server } from '../feature';
+import { usagePath } from '../plans/usage';
+import { occasionOf, writeChange } from './change';
+import { withRows } from './source';
+
+/** `commandLog/{uid}_{commandId}`: how a command ended, written in the same transaction as its effects. */
+interface LogEntry {
+  userId: string;
+  number: number;
+  outcome: Result<{ seq: number }, Refusal>;
+}
+
+export const serveCommands = serve(sendCommand, async (server, { userId }, envelope) => {
+  const logPath = `commandLog/${userId}_${envelope.id}`;
+  const { number } = envelope.mark;
+  const command = isGroupCommand(envelope.command)
+    ? (RULE_OF[envelope.command.type].schema.safeParse(envelope.command).data ?? refuse('invalid'))
+    : undefined;
+
+  const result = await transact(server.db, async (work) => {
+    await work.load([`users/${userId}`, logPath, ...(command ? likelyReads(server, userId, command) : [])]);
+    const scope = { server, work, user: await loadUser(work, userId) };
+
+    // A refusal is remembered too, or a delayed copy could succeed after its sender had discarded it.
+    const earlier = work.peek<LogEntry>(logPath);
+    if (earlier && (earlier.outcome.ok || number <= earlier.number)) return earlier.outcome;
+
+    const applied = command ? applyToGroup(scope, envelope, command) : applyToAccount(scope, envelope);
+    const outcome = await applied.then(ok, asFailure);
+    if (!outcome.ok) work.rollBack();
+    work.set<LogEntry>(logPath, { userId, number, outcome });
+    return outcome;
+  });
+  if (!result.ok) throw new Refused(result.error);
+  return result.value;
+});
+
+/** Fetched with the first read, so that the usual command takes two round trips in all. */
+function likelyReads(server: Server, userId: string, command: GroupCommand): string[] {
+  return [
+    `groups/${command.groupId}`,
+    ...('expenseId' in command ? [`expenses/${command.expenseId}`] : []),
+    ...(command.type === 'expense.add' ? [usagePath({ id: userId, timeZone: 'UTC' }, server.now())] : []),
+  ];
+}
+
+async function applyToGroup(scope: Scope<User>, { at, currency, mark }: Envelope, command: GroupCommand) {
+  const before = scope.work.peek<Group>(`groups/${command.groupId}`);
+  const decision = await withRows(scope.work, before, (rows) =>
+    decide(before, rows, { command, currency }, occasionOf(scope, at)),
+  );
+  const sender = participantOf(decision.group, scope.user.id) ?? refuse('notMember');
+  const group = withMark(decision.group, { ...mark, participantId: sender.id });
+  await writeChange(scope, { ...decision, group, before });
+  return { seq: group.seq };
+}
+
+async function applyToAccount(scope: Scope<User>, envelope: Envelope) {
+  const handlers = scope.server.features.flatMap(({ commands = [] }) => commands);
+  const handler = handlers.find(({ type }) => type === envelope.command.type) ?? refuse('invalid');
+  await handler.handle(scope, envelope);
+  await scope.work.guard(`users/${scope.user.id}`);
+  return { seq: 0 };
+}

@@ -1,0 +1,3 @@
+import type { Server } from '../feature';
+
+export const notificationFunctions = (_server: Server) => ({});

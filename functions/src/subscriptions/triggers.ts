@@ -1,0 +1,3 @@
+import type { Server } from '../feature';
+
+export const subscriptionFunctions = (_server: Server) => ({});
