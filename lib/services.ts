@@ -1,0 +1,31 @@
+import type { Billing } from './billing/billing';
+import type { Biometrics } from './device/biometrics';
+import type { Display } from './device/display';
+import type { Files } from './device/files';
+import type { Notifier } from './device/notifier';
+import type { Sharing } from './device/sharing';
+import type { Push } from './push/push';
+import type { MediaStore } from './receipts/mediaStore';
+import type { FirebaseSetup } from './remote/firebase';
+import type { KeyValueStorage, SecretStore } from './storage/types';
+import type { Presence } from './sync/connection';
+
+/** What the phone itself provides. */
+export interface DeviceServices {
+  storage: KeyValueStorage;
+  secrets: SecretStore;
+  presence: Presence;
+  files: Files;
+  sharing: Sharing;
+  display: Display;
+  biometrics: Biometrics;
+  notifier: Notifier;
+}
+
+/** All that an entry point hands to the app. Without one of the last three, its feature says it is unavailable. */
+export interface Services extends DeviceServices {
+  firebase: FirebaseSetup;
+  billing?: Billing;
+  push?: Push;
+  media?: MediaStore;
+}

@@ -1,0 +1,5 @@
+import type { FeatureNeeds } from '@/lib/session/feature';
+
+export async function openWallet(_needs: FeatureNeeds) {
+  return {};
+}
