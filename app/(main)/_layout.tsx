@@ -1,0 +1,4 @@
+export { SignedInNavigator as default } from '@/components/shell/SignedInNavigator';
+
+/** A screen opened by a link or a notification has the tabs behind it. */
+export const unstable_settings = { anchor: '(tabs)' };

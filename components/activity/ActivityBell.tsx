@@ -1,0 +1,3 @@
+export function ActivityBell() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FirstVisit(_props: { isNew: boolean }) {
+  return null;
+}

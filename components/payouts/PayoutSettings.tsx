@@ -1,0 +1,3 @@
+export function PayoutSettings() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReceiptPeek(_props: { groupId: string; receiptKey: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ServiceTile(_props: { name: string; size?: number }) {
+  return null;
+}

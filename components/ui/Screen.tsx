@@ -1,0 +1,63 @@
+import { useFocusEffect } from 'expo-router';
+import { setStatusBarStyle, type StatusBarStyle } from 'expo-status-bar';
+import { useCallback, type ReactNode, type Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FLOATING_CLEARANCE } from './Button';
+
+interface ScreenProps {
+  /** `light` suits a `Hero`; a plain screen takes `auto`. */
+  statusBar?: StatusBarStyle;
+  children: ReactNode;
+}
+
+/** The frame of every screen: usually a `Hero`, then a `Body` or a list, then perhaps a `Footer`. */
+export function Screen({ statusBar = 'light', children }: ScreenProps) {
+  useFocusEffect(useCallback(() => setStatusBarStyle(statusBar), [statusBar]));
+  // Android draws edge to edge and doesn't resize the window for the keyboard, so both platforms need padding.
+  return (
+    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-page">
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** What a `Body` has, for a FlashList: the gutters, room for the home bar, and taps that pass the keyboard. */
+export function useScrollProps({ floatingButton = false } = {}) {
+  const { bottom } = useSafeAreaInsets();
+  const paddingBottom = bottom + (floatingButton ? FLOATING_CLEARANCE : 20);
+  return {
+    contentContainerStyle: { paddingHorizontal: 14, paddingTop: 12, paddingBottom },
+    keyboardShouldPersistTaps: 'handled',
+  } as const;
+}
+
+interface BodyProps {
+  floatingButton?: boolean;
+  ref?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+/** The scrolling column of cards. */
+export function Body({ floatingButton, ref, children }: BodyProps) {
+  return (
+    <ScrollView
+      ref={ref}
+      className="flex-1"
+      contentContainerClassName="grow gap-3"
+      {...useScrollProps({ floatingButton })}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** Pinned under the body, and above the keyboard. */
+export function Footer({ children }: { children: ReactNode }) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View className="gap-2 bg-page px-3.5 pt-2.5" style={{ paddingBottom: Math.max(bottom, 14) }}>
+      {children}
+    </View>
+  );
+}

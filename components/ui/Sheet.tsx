@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './IconButton';
+import { Rise } from './Rise';
+import { Text } from './Text';
+
+export interface SheetProps {
+  title: string;
+  onClose(): void;
+  /** The content draws its own heading. */
+  bare?: boolean;
+  /** A fixed, tall sheet for a child that scrolls by itself, such as a FlashList. */
+  tall?: boolean;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A bottom sheet. It is open for as long as it is rendered, and Android's back button closes it. */
+export function Sheet({ title, onClose, bare, tall, footer, children }: SheetProps) {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        className="flex-1 items-center justify-end bg-scrim"
+        style={{ paddingTop: top + 24 }}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
+        <Rise style={{ width: '100%', maxWidth: 480, flexShrink: 1, flexGrow: tall ? 0.9 : 0 }}>
+          <View
+            className="shrink grow rounded-t-[26px] bg-card shadow-xl"
+            style={{ paddingBottom: Math.max(bottom, 14) }}
+          >
+            {!bare && (
+              <View className="flex-row items-center pt-3 pr-2.5 pb-1 pl-5">
+                <Text role="heading" variant="heading" className="flex-1">
+                  {title}
+                </Text>
+                <IconButton icon="close" variant="plain" label={t('common.close')} onPress={onClose} />
+              </View>
+            )}
+            {tall ? (
+              <View className="flex-1 gap-2 px-3.5">{children}</View>
+            ) : (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                alwaysBounceVertical={false}
+                contentContainerClassName="gap-3 px-3.5 pb-1"
+              >
+                {children}
+              </ScrollView>
+            )}
+            {!!footer && <View className="gap-1 px-3.5 pt-3">{footer}</View>}
+          </View>
+        </Rise>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

@@ -1,0 +1,20 @@
+import { registerRootComponent } from 'expo';
+import { getReactNativePersistence } from 'firebase/auth';
+import { App } from './App';
+import { phoneServices } from '@/lib/device/phone';
+import type { Services } from '@/lib/services';
+
+const services: Services = {
+  ...phoneServices,
+  firebase: {
+    persistence: getReactNativePersistence,
+    options: {
+      apiKey: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
+      appId: process.env.EXPO_PUBLIC_FIREBASE_APP_ID,
+      projectId: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+      authDomain: process.env.EXPO_PUBLIC_FIREBASE_AUTH_DOMAIN,
+    },
+  },
+};
+
+registerRootComponent(() => <App services={services} />);
