@@ -1,0 +1,3 @@
+import { phoneBiometrics, type Biometrics } from '@/lib/device/biometrics';
+
+export const browserBiometrics = (): Biometrics => phoneBiometrics;

@@ -1,0 +1,3 @@
+import { phoneDisplay, type Display } from '@/lib/device/display';
+
+export const browserDisplay = (): Display => phoneDisplay;

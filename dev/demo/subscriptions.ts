@@ -1,0 +1,3 @@
+import type { Demo } from './groups';
+
+export async function seedSubscriptions(_demo: Demo): Promise<void> {}

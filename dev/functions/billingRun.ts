@@ -1,0 +1,3 @@
+import type { Feature } from '@/functions/src/feature';
+
+export const billingRun: Feature = {};

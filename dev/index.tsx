@@ -1,0 +1,33 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { router } from 'expo-router';
+import { Platform } from 'react-native';
+import { App } from '@/App';
+import { phoneServices } from '@/lib/device/phone';
+import type { Services } from '@/lib/services';
+import { browserServices } from './browser';
+import { expose } from './controls';
+import { emulated, emulatedFirebase, signInAs } from './emulated';
+import { DevFrame } from './panel/DevFrame';
+import { localBilling } from './standins/billing';
+import { localMediaStore } from './standins/media';
+import { localPush } from './standins/push';
+import { switches, withSwitches } from './switches';
+
+const device = withSwitches(Platform.OS === 'web' ? browserServices() : phoneServices);
+
+const services: Services = {
+  ...device,
+  firebase: emulatedFirebase,
+  billing: localBilling(device),
+  push: localPush(device),
+  media: localMediaStore(device),
+};
+
+expose({ emulated, router, services, signInAs, switches });
+
+registerRootComponent(() => (
+  <DevFrame>
+    <App services={services} />
+  </DevFrame>
+));

@@ -1,0 +1,3 @@
+export function UploadsSection() {
+  return null;
+}
