@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { PendingPill } from '@/components/common/PendingPill';
+import { usePeople, type People } from '@/components/common/usePeople';
+import { Icon, IconTile, type IconName } from '@/components/ui/Icon';
+import { Row, type RowProps } from '@/components/ui/Row';
+import { useFormat } from '@/components/ui/useFormat';
+import { isExpense, type Entry } from '@/core/model/rows';
+import type { Ledger } from '@/lib/sync/ledger';
+import { describeEntry } from './describeEntry';
+import { ExpenseTile } from './ExpenseTile';
+import { QuestionedPill } from './QuestionedPill';
+
+/** Each one that is given replaces the row's default text. */
+type TextOverrides = Pick<RowProps, 'subtitle' | 'value' | 'valueInk' | 'status'>;
+
+interface EntryRowProps extends TextOverrides {
+  ledger: Ledger;
+  entry: Entry;
+}
+
+/** One expense or settlement, which opens its detail screen. Changes to other entries do not re-render its content. */
+export function EntryRow({ ledger, entry, ...overrides }: EntryRowProps) {
+  const people = usePeople(ledger);
+  return (
+    <EntryRowContent
+      entry={entry}
+      people={people}
+      currency={ledger.group.currency}
+      isPending={ledger.pendingIds.has(entry.id)}
+      isQuestioned={ledger.suggestions.some(({ proposal }) => proposal.targetId === entry.id)}
+      {...overrides}
+    />
+  );
+}
+
+interface ContentProps extends TextOverrides {
+  entry: Entry;
+  people: People;
+  currency: string;
+  isPending: boolean;
+  isQuestioned: boolean;
+}
+
+const EntryRowContent = memo(function EntryRowContent(props: ContentProps) {
+  const { entry, people, currency, isPending, isQuestioned, ...overrides } = props;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const expense = isExpense(entry) ? entry : null;
+  return (
+    <Row
+      testID="entry-row"
+      leading={expense ? <ExpenseTile expense={expense} /> : <IconTile name="swap-horizontal" tone="good" />}
+      marks={
+        <>
+          {!!expense?.subscriptionId && <Mark icon="repeat" label={t('expenses.marks.subscription')} />}
+          {!!expense?.receiptKey && <Mark icon="attach" label={t('expenses.marks.receipt')} />}
+          {isPending ? <PendingPill /> : isQuestioned && <QuestionedPill />}
+        </>
+      }
+      {...describeEntry(entry, { people, currency, format, t })}
+      {...overrides}
+      onPress={() => router.push(`/groups/${entry.groupId}/${expense ? 'expenses' : 'payments'}/${entry.id}`)}
+    />
+  );
+});
+
+function Mark({ icon, label }: { icon: IconName; label: string }) {
+  return (
+    <View accessible role="img" aria-label={label}>
+      <Icon name={icon} size={16} ink="muted" />
+    </View>
+  );
+}

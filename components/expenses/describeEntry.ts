@@ -1,0 +1,61 @@
+import type { TFunction } from 'i18next';
+import type { People } from '@/components/common/usePeople';
+import type { RowProps } from '@/components/ui/Row';
+import type { Format } from '@/components/ui/useFormat';
+import { signOf } from '@/core/balances/nets';
+import type { Expense } from '@/core/model/expense';
+import { isExpense, type Entry } from '@/core/model/rows';
+import type { Settlement } from '@/core/model/settlement';
+
+interface Context {
+  people: People;
+  currency: string;
+  format: Format;
+  t: TFunction;
+}
+
+type RowTexts = Pick<RowProps, 'title' | 'subtitle' | 'value' | 'valueInk' | 'status'>;
+
+/** Returns the texts of the list row for `entry`, from the reader's point of view. */
+export const describeEntry = (entry: Entry, context: Context): RowTexts =>
+  isExpense(entry) ? describeExpense(entry, context) : describeSettlement(entry, context);
+
+function describeExpense(expense: Expense, { people, currency, format, t }: Context): RowTexts {
+  const sign = signOf(expense);
+  const myShare = expense.shares.find(({ participantId }) => people.isMe(participantId));
+  const verb = expense.refund ? 'received' : 'paid';
+  const subject = people.isMe(expense.payerParticipantId) ? 'you' : 'other';
+  return {
+    title: expense.title,
+    subtitle: t(`expenses.row.${verb}.${subject}`, {
+      name: people.name(expense.payerParticipantId),
+      day: formatRowDay(expense, format),
+    }),
+    value: format.money(sign * expense.amountMinor, currency),
+    valueInk: expense.refund ? 'good' : 'ink',
+    status: myShare
+      ? t('expenses.row.yourShare', { amount: format.money(sign * myShare.amountMinor, currency) })
+      : t('expenses.row.notInvolved'),
+  };
+}
+
+function describeSettlement(settlement: Settlement, { people, currency, format, t }: Context): RowTexts {
+  const { fromParticipantId, toParticipantId } = settlement;
+  const names = { from: people.name(fromParticipantId), to: people.name(toParticipantId) };
+  return {
+    title: t(`expenses.row.payment.${getPaymentDirection(settlement, people)}`, names),
+    subtitle: `${t(`common.method.${settlement.method}`)} · ${formatRowDay(settlement, format)}`,
+    value: format.money(settlement.amountMinor, currency),
+    valueInk: 'good',
+    status: t('expenses.row.payment.status'),
+  };
+}
+
+function getPaymentDirection({ fromParticipantId, toParticipantId }: Settlement, people: People) {
+  if (people.isMe(fromParticipantId)) return 'fromYou';
+  return people.isMe(toParticipantId) ? 'toYou' : 'other';
+}
+
+/** Uses no-break spaces, so that a subtitle never wraps inside the date. */
+const formatRowDay = ({ date }: Entry, format: Format): string =>
+  format.nearDay(date, { midSentence: true }).replaceAll(' ', '\u00a0');
