@@ -45,7 +45,7 @@ const UNTRANSLATED = [
 ].map((selector) => ({ selector, message: 'Put this text in locales/ and show it with t().' }));
 
 module.exports = defineConfig([
-  { ignores: ['**/dist', '**/.expo', '.cache', 'dev/.data', 'test-results'] },
+  { ignores: ['**/dist', '**/.expo', '.cache', 'dev/.data', 'test-results', 'uniwind-types.d.ts'] },
   expo,
   {
     rules: {

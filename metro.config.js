@@ -1,7 +1,4 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withUniwindConfig } = require('uniwind/metro');
 
-module.exports = withUniwindConfig(getDefaultConfig(__dirname), {
-  cssEntryFile: './global.css',
-  dtsFile: './.cache/uniwind-types.d.ts',
-});
+module.exports = withUniwindConfig(getDefaultConfig(__dirname), { cssEntryFile: './global.css' });

@@ -8,7 +8,4 @@ config.resolver.assetExts.push('wasm');
 config.resolver.blockList = [config.resolver.blockList, /[\\/](\.cache|\.data|test-results)[\\/]/].flat();
 
 // Uniwind reads these paths from the working directory, which is the project's root.
-module.exports = withUniwindConfig(config, {
-  cssEntryFile: './global.css',
-  dtsFile: './.cache/uniwind-types.d.ts',
-});
+module.exports = withUniwindConfig(config, { cssEntryFile: './global.css' });
