@@ -1,1 +1,76 @@
-export const receipts = {};
+export const receipts = {
+  title: 'Receipt',
+  attach: 'Attach receipt',
+  view: 'View receipt',
+  viewHint: 'Tap to zoom',
+  replace: 'Replace',
+  replaceLabel: 'Replace receipt',
+  removeLabel: 'Remove receipt',
+  attached: 'Receipt attached',
+  replaced: 'Receipt replaced',
+  removed: 'Receipt removed',
+  unavailable: 'Receipt photos aren’t available in this version of Quotino.',
+  camera: {
+    deniedTitle: 'Camera access is off',
+    settingsError: 'Open your phone’s settings and allow the camera for Quotino.',
+    mountError: 'The camera couldn’t start. Another app may be using it.',
+    torch: 'Torch',
+  },
+  capture: {
+    title: 'Add a receipt',
+    hint: 'Fit the whole receipt in the frame',
+    deniedHint:
+      'Allow the camera in settings to photograph a receipt, or choose a photo that you already have.',
+    takePhoto: 'Take photo',
+    gallery: 'Choose from gallery',
+    reviewTitle: 'Is it readable?',
+    preparing: 'Preparing the photo',
+    retake: 'Retake',
+    rotate: 'Rotate',
+    usePhoto: 'Use photo',
+  },
+  photoError: {
+    notAnImage: 'This file isn’t a photo that Quotino can open. Choose another one.',
+    tooLarge: 'This photo is over {{megabytes}} MB. Choose a smaller one.',
+    captureFailed: 'The photo couldn’t be taken. Try again.',
+    storageFailed: 'The photo couldn’t be saved. Free some space on your phone and try again.',
+  },
+  loadError: {
+    offline: 'This photo will load when you’re back online.',
+    failed: 'This photo couldn’t be loaded.',
+  },
+  upload: {
+    uploading: 'Uploading',
+    waiting: 'Uploads when you’re online',
+    failedTitle: 'The photo couldn’t be uploaded',
+    failedHint:
+      'It’s safe on this phone. The group sees this change once you retry or save it without the photo.',
+    saveWithoutPhoto: 'Save without photo',
+  },
+  remove: {
+    title: 'Remove this receipt?',
+    stops: 'The photo is deleted for everyone in the group.',
+    stays: 'The expense and its split stay as they are.',
+  },
+  peek: {
+    expand: 'Show more of the receipt',
+    collapse: 'Show less of the receipt',
+  },
+  viewer: {
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    previous: 'Previous receipt',
+    next: 'Next receipt',
+    position: '{{position}} of {{total}}',
+    openExpense: 'Open expense',
+    shareFailed: 'The photo couldn’t be shared. Try again.',
+  },
+  grid: {
+    title: 'Receipts',
+    count_one: '{{count}} receipt',
+    count_other: '{{count}} receipts',
+    startExpense: 'Expense from a photo',
+    emptyTitle: 'No receipts yet',
+    emptyHint: 'Photos attached to this group’s expenses are kept here, for every member to see.',
+  },
+};
