@@ -10,7 +10,7 @@ import type { FirebaseSetup } from './remote/firebase';
 import type { KeyValueStorage, SecretStore } from './storage/types';
 import type { Presence } from './sync/connection';
 
-/** What the phone itself provides. */
+/** The device APIs that the app uses. */
 export interface DeviceServices {
   storage: KeyValueStorage;
   secrets: SecretStore;
@@ -20,6 +20,8 @@ export interface DeviceServices {
   display: Display;
   biometrics: Biometrics;
   notifier: Notifier;
+  /** Opens `url` in the app that is registered for it, or else in the browser. */
+  openUrl(url: string): Promise<unknown>;
 }
 
 /** All that an entry point hands to the app. Without one of the last three, its feature says it is unavailable. */

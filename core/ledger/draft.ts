@@ -60,6 +60,11 @@ export class Draft {
     });
   }
 
+  /** Batches the server's reads of the rows with these `ids`. Call it before creating or reading many rows. */
+  preloadRows(kind: RowKind, ids: readonly string[]): void {
+    this.rows.base.preloadRows?.(kind, ids);
+  }
+
   /** The row as stored, or its tombstone. */
   stored<K extends RowKind>(kind: K, id: string) {
     return this.rows.row(kind, id);

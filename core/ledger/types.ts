@@ -18,6 +18,8 @@ export interface RowSource {
   row<K extends RowKind>(kind: K, id: string): StoredRow<K> | undefined;
   /** The rows that match, without deleted ones. */
   list<K extends RowKind>(kind: K, match: Match<K>): Rows[K][];
+  /** Reads the rows with these `ids` in one round trip. An in-memory source omits it. */
+  preloadRows?(kind: RowKind, ids: readonly string[]): void;
 }
 
 /** Who acts and when. */

@@ -22,5 +22,6 @@ export function browserServices(): DeviceServices {
     display: browserDisplay(),
     biometrics: browserBiometrics(),
     notifier: browserNotifier(),
+    openUrl: async (url) => window.open(url, '_blank', 'noopener'),
   };
 }

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { openURL } from 'expo-linking';
 import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY, getItemAsync, setItemAsync } from 'expo-secure-store';
 import type { DeviceServices } from '@/lib/services';
 import { phoneBiometrics } from './biometrics';
@@ -22,4 +23,5 @@ export const phoneServices: DeviceServices = {
   display: phoneDisplay,
   biometrics: phoneBiometrics,
   notifier: phoneNotifier,
+  openUrl: openURL,
 };

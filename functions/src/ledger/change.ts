@@ -5,7 +5,7 @@ import type { Occasion } from '@/core/ledger/types';
 import type { Group, Participant } from '@/core/model/group';
 import { refuse } from '@/core/refusal';
 import type { GroupChange, Scope } from '../feature';
-import { withRows } from './source';
+import { runWithRows } from './source';
 
 export const occasionOf = ({ server, user }: Scope, at = server.now()): Occasion => ({
   actor: user && { userId: user.id, name: user.displayName },
@@ -44,7 +44,7 @@ export async function changeGroup(
 ): Promise<GroupChange> {
   const before = await scope.work.get<Group>(`groups/${groupId}`);
   if (!before || before.deletedAt !== null) refuse('notFound');
-  const decision = await withRows(scope.work, before, (rows) => {
+  const decision = await runWithRows(scope.work, before, (rows) => {
     const draft = new Draft(before, rows, occasionOf(scope));
     edit(draft);
     return draft.finish();

@@ -12,7 +12,7 @@ import { transact } from '../db/transact';
 import { serve, type Scope, type Server } from '../feature';
 import { usagePath } from '../plans/usage';
 import { occasionOf, writeChange } from './change';
-import { withRows } from './source';
+import { runWithRows } from './source';
 
 /** `commandLog/{uid}_{commandId}`: how a command ended, written in the same transaction as its effects. */
 interface LogEntry {
@@ -57,7 +57,7 @@ function likelyReads(server: Server, userId: string, command: GroupCommand): str
 
 async function applyToGroup(scope: Scope<User>, { at, currency, mark }: Envelope, command: GroupCommand) {
   const before = scope.work.peek<Group>(`groups/${command.groupId}`);
-  const decision = await withRows(scope.work, before, (rows) =>
+  const decision = await runWithRows(scope.work, before, (rows) =>
     decide(before, rows, { command, currency }, occasionOf(scope, at)),
   );
   const sender = participantOf(decision.group, scope.user.id) ?? refuse('notMember');

@@ -10,10 +10,10 @@ class NotLoaded {
 }
 
 /**
- * Runs a pure decision over rows in Firestore. Whenever it asks for one that hasn't been read, that one is read
- * and the decision starts again, so no command has to list its reads.
+ * Runs the pure function `decide` on the Firestore rows of `group`. When `decide` requests a row that is not loaded,
+ * the row is read and `decide` runs again, so commands need not declare their reads.
  */
-export async function withRows<T>(
+export async function runWithRows<T>(
   work: Work,
   group: Group | undefined,
   decide: (rows: RowSource) => T,
@@ -25,6 +25,11 @@ export async function withRows<T>(
       if (!work.has(path)) throw new NotLoaded(() => work.load([path]));
       const row = work.peek<StoredRow<K>>(path);
       return row && row.groupId !== group?.id ? refuse('notFound') : row;
+    },
+
+    preloadRows(kind, ids) {
+      const paths = ids.map((id) => `${kind}/${id}`);
+      if (!paths.every((path) => work.has(path))) throw new NotLoaded(() => work.load(paths));
     },
 
     list<K extends RowKind>(kind: K, match: object) {
