@@ -20,10 +20,10 @@ async function runRandomStep(scheduler: Scheduler, device: SimulatedDevice) {
   const { random } = scheduler;
   const percentile = random.below(100);
   const ledger = random.pick(device.getLedgers());
-  if (percentile < 2) await device.restart();
-  else if (percentile < 3) device.discardParkedItems();
-  else if (percentile < 8) await scheduler.advanceTime(random.below(20_000));
-  else if (percentile < 18 && ledger)
+  if (percentile < 1) await device.restart();
+  else if (percentile < 2) device.discardParkedItems();
+  else if (percentile < 5) await scheduler.advanceTime(random.below(20_000));
+  else if (percentile < 12 && ledger)
     void device.dispatch(generateCommand({ ledger, random, createId: device.createId }));
   await scheduler.runNextTask();
 }

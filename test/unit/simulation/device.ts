@@ -18,7 +18,6 @@ export class SimulatedDevice {
   readonly savedCommandIds: string[] = [];
   readonly discardedCommandIds = new Set<string>();
   diskFull = false;
-  bytesWritten = 0;
   notifyForeground = () => {};
   private launchCount = 0;
   private idCount = 0;
@@ -96,11 +95,7 @@ export class SimulatedDevice {
       getItem: async (key) => this.disk.get(key) ?? null,
       getAllKeys: async () => [...this.disk.keys()],
       multiRemove: (keys) => scheduleWrite(() => keys.forEach((key) => this.disk.delete(key))),
-      setItem: (key, value) =>
-        scheduleWrite(() => {
-          this.disk.set(key, value);
-          this.bytesWritten += value.length;
-        }),
+      setItem: (key, value) => scheduleWrite(() => this.disk.set(key, value)),
     };
   }
 }
