@@ -23,10 +23,29 @@ export interface Price {
   amountMinor: number;
 }
 
-/** `createdBy` is its owner, and changes when the owner leaves the group. */
-export interface Subscription extends RowMeta, SubscriptionFields {
+export type ScheduleFields = Pick<SubscriptionFields, 'startDate' | 'cycle' | 'endDate'>;
+
+/** The state that determines which due days are billed. */
+export interface BillingState extends ScheduleFields {
   nextDue: Day;
+  /** False when paused, and when `nextDue` is past `endDate`. */
   active: boolean;
+  /** The lower bound for a new schedule: earlier days were billed or paused. Null until either happens. */
+  billableFrom: Day | null;
+  /** Due days that the owner skipped, oldest first. */
+  skippedDays: Day[];
+}
+
+/** `createdBy` is its owner, and changes when the owner leaves the group. */
+export interface Subscription extends RowMeta, SubscriptionFields, BillingState {
+  /** Due days whose expense a delayed command removed. Unlike a deleted expense, these can be billed again. */
+  retractedDays: Day[];
   /** Oldest first. The last one is today's `amountMinor`. */
   prices: Price[];
+}
+
+/** Returns the editable fields of `subscription`, without its metadata and billing state. */
+export function getSubscriptionFields(subscription: SubscriptionFields): SubscriptionFields {
+  const { name, amountMinor, cycle, startDate, endDate, payerParticipantId, participantIds } = subscription;
+  return { name, amountMinor, cycle, startDate, endDate, payerParticipantId, participantIds };
 }

@@ -1,0 +1,94 @@
+import { addDays, DAY_MS, type Day } from '@/core/days/day';
+import { dayAt } from '@/core/days/zone';
+import { deleteExpense, editExpense } from '@/core/expenses/commands';
+import type { Draft } from '@/core/ledger/draft';
+import { expenseFieldsSchema, fieldsOf, type ExpenseFields } from '@/core/model/expense';
+import { isLive } from '@/core/model/rows';
+import type { Price, Subscription } from '@/core/model/subscription';
+import { refuse } from '@/core/refusal';
+import { listDueDays } from '@/core/schedule/schedule';
+import { billCycles, buildCycleExpense, getBilledExpenseId, hasBillablePeople } from './billing';
+import { listUnbilledDays } from './state';
+
+/** The device supplies a command's timestamp, so the server bounds how far back it can take effect. */
+const MAX_COMMAND_DELAY_MS = 90 * DAY_MS;
+
+/** Returns the day, in the group's time zone, on which the command was issued, and not before `minTime`. */
+export function getCommandDay({ occasion: { at, now }, group }: Draft, minTime = 0): Day {
+  return dayAt(Math.min(now, Math.max(at, minTime, now - MAX_COMMAND_DELAY_MS)), group.timeZone);
+}
+
+/**
+ * Applies `transform` to `stored` as of the day on which the command was issued. Cycles due by then are billed on
+ * the old terms and later ones on the new terms, so a command queued offline has the same result as one sent at once.
+ */
+export function changeSubscription(
+  draft: Draft,
+  stored: Subscription,
+  transform: (subscription: Subscription, commandDay: Day) => Subscription,
+): void {
+  const commandDay = getCommandDay(draft, stored.updatedAt);
+  const interimDays = listInterimDays(draft, stored, commandDay);
+  const [firstInterimDay] = interimDays;
+  const before = firstInterimDay
+    ? { ...stored, active: true, nextDue: firstInterimDay, billableFrom: firstInterimDay }
+    : billCycles(draft, stored, commandDay);
+
+  const after = transform(before, commandDay);
+  if (after.active && !hasBillablePeople(draft.group, after)) refuse('personUnavailable');
+
+  const retractedDays = [...after.retractedDays, ...reviseInterimExpenses(draft, before, after, interimDays)];
+  const prices = buildPriceHistory(before, after);
+  const result = billCycles(draft, { ...after, prices, retractedDays }, draft.today);
+  if (result.active && !stored.active) draft.requirePlan('subscriptions');
+  draft.replace('subscriptions', result);
+}
+
+/** Returns the due days after `commandDay` that the server billed before the command reached it. */
+function listInterimDays(draft: Draft, stored: Subscription, commandDay: Day): Day[] {
+  return listDueDays(stored, addDays(commandDay, 1), draft.today).filter(
+    (day) =>
+      day < stored.nextDue &&
+      !stored.retractedDays.includes(day) &&
+      draft.stored('expenses', getBilledExpenseId(stored.id, day)) !== undefined,
+  );
+}
+
+/** Parsing gives both objects the schema's key order, which makes their JSON comparable. */
+const serializeExpense = (expense: ExpenseFields) =>
+  JSON.stringify(expenseFieldsSchema.parse(fieldsOf(expense)));
+
+const isSameExpense = (a: ExpenseFields, b: ExpenseFields) => serializeExpense(a) === serializeExpense(b);
+
+/**
+ * Updates the expenses of `interimDays` to the terms of `after`, and deletes those that `after` does not bill.
+ * An expense that its owner has edited or deleted is left unchanged. Returns the days whose expense it deleted.
+ */
+function reviseInterimExpenses(
+  draft: Draft,
+  before: Subscription,
+  after: Subscription,
+  interimDays: readonly Day[],
+): Day[] {
+  const dueDays = listUnbilledDays(after, draft.today);
+  const retractedDays: Day[] = [];
+  for (const day of interimDays) {
+    const expense = draft.stored('expenses', getBilledExpenseId(before.id, day));
+    if (!isLive(expense) || !isSameExpense(expense, buildCycleExpense(draft.group, before, day))) continue;
+    if (dueDays.includes(day)) {
+      const revised = buildCycleExpense(draft.group, after, day);
+      if (!isSameExpense(expense, revised)) editExpense(draft, expense, revised);
+    } else {
+      deleteExpense(draft, expense);
+      retractedDays.push(day);
+    }
+  }
+  return retractedDays;
+}
+
+/** Keeps the prices that were billed. A price that was not billed yet is replaced, and follows `nextDue`. */
+function buildPriceHistory(before: Subscription, after: Subscription): Price[] {
+  const billedPrices = before.prices.filter(({ from }) => from < before.nextDue);
+  if (billedPrices.at(-1)?.amountMinor === after.amountMinor) return billedPrices;
+  return [...billedPrices, { from: after.nextDue, amountMinor: after.amountMinor }];
+}
