@@ -4,28 +4,37 @@ import type { Draft } from '@/core/ledger/draft';
 import { LIMITS } from '@/core/limits';
 import { idSchema } from '@/core/model/fields';
 import { settlementFieldsSchema, type Settlement, type SettlementFields } from '@/core/model/settlement';
+import { isExternal } from '@/core/people/roster';
 import { refuse } from '@/core/refusal';
 import { dropSuggestionsOf } from '@/core/suggestions/cleanup';
+import { isPaymentApp } from './methods';
 
 const paymentSchema = z.strictObject({
   settlementId: idSchema,
   fields: settlementFieldsSchema,
-  /** How many payments with these people and this amount the sender saw; null once they say it is another. */
+  /** The last confirmed group `seq` on the sender's device. Settlements up to it are never duplicates. */
+  syncedSeq: z.int().min(0).optional(),
+  /**
+   * The number of settlements after `syncedSeq` with the same payer, payee and amount that the sender knew of.
+   * Null skips the duplicate check.
+   */
   alikeSeen: z.int().min(0).nullable(),
 });
+export type Payment = z.infer<typeof paymentSchema>;
 
-function record(draft: Draft, { settlementId, fields, alikeSeen }: z.infer<typeof paymentSchema>): void {
-  const from = draft.person(fields.fromParticipantId);
-  const to = draft.person(fields.toParticipantId);
-  if (from.id === to.id) refuse('invalid');
-  const byApp = fields.method !== 'cash' && fields.method !== 'iban';
-  if (byApp && [from, to].some((person) => person.userId === null && !person.former))
-    refuse('methodUnavailable');
+function addSettlement(draft: Draft, { settlementId, fields, syncedSeq = 0, alikeSeen }: Payment): void {
+  const payer = draft.person(fields.fromParticipantId);
+  const payee = draft.person(fields.toParticipantId);
+  if (payer.id === payee.id) refuse('invalid');
+  if (isPaymentApp(fields.method) && [payer, payee].some(isExternal)) refuse('methodUnavailable');
 
-  const alike = { fromParticipantId: from.id, toParticipantId: to.id, amountMinor: fields.amountMinor };
-  if (alikeSeen !== null && draft.list('settlements', alike).length > alikeSeen) refuse('possibleDuplicate');
+  const match = { fromParticipantId: payer.id, toParticipantId: payee.id, amountMinor: fields.amountMinor };
+  if (alikeSeen !== null) {
+    const matchCount = draft.list('settlements', match).filter(({ seq }) => seq > syncedSeq).length;
+    if (matchCount > alikeSeen) refuse('possibleDuplicate');
+  }
 
-  const after = { ...fields, ...alike };
+  const after = { ...fields, ...match };
   draft.create('settlements', settlementId, after);
   draft.log(settlementId, { type: 'settlement.added', after });
 }
@@ -43,7 +52,7 @@ export const settlementCommands = [
     'settlement.add',
     { payments: z.array(paymentSchema).min(1).max(LIMITS.people) },
     (draft, command) => {
-      for (const payment of command.payments) record(draft, payment);
+      for (const payment of command.payments) addSettlement(draft, payment);
     },
   ),
 

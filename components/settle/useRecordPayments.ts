@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { useOutcome } from '@/components/common/useOutcome';
+import { useToast } from '@/components/ui/Toast';
+import { isSettled } from '@/core/balances/nets';
+import type { Payment } from '@/core/settlements/commands';
+import type { SyncSnapshot } from '@/core/settlements/payments';
+import type { Queued } from '@/lib/session/dispatch';
+import { useSession } from '@/lib/session/hooks';
+import type { Ledger } from '@/lib/sync/ledger';
+import { playSuccessHaptic } from './haptics';
+
+/** `ledger.group.seq` includes pending commands, so the confirmed `seq` is the one before the first of them. */
+export function getSyncSnapshot({ group, pendingActivity, settlements }: Ledger): SyncSnapshot {
+  const [firstPending] = pendingActivity;
+  return { syncedSeq: firstPending ? firstPending.seq - 1 : group.seq, settlements };
+}
+
+/**
+ * Returns a function that queues `payments` and confirms them with a haptic and a toast with Undo. `replaces` is
+ * the id of the refused outbox item that they correct. The caller handles a refusal.
+ */
+export function useRecordPayments(groupId: string) {
+  const { t } = useTranslation();
+  const session = useSession();
+  const showToast = useToast();
+  const checkOutcome = useOutcome();
+
+  async function undoPayments(payments: readonly Payment[]) {
+    for (const { settlementId } of payments) {
+      if (!checkOutcome(await session.dispatch({ type: 'settlement.delete', groupId, settlementId }))) return;
+    }
+    showToast({ text: t('balances.undone', { count: payments.length }) });
+  }
+
+  return async function recordPayments(payments: Payment[], replaces?: string): Queued {
+    const result = await session.dispatch({ type: 'settlement.add', groupId, payments }, { replaces });
+    if (!result.ok) return result;
+
+    const group = session.ledgers.get(groupId)?.group;
+    const textKey = group && isSettled(group) ? 'balances.recordedAndSettled' : 'balances.recorded';
+    playSuccessHaptic();
+    showToast({
+      text: t(textKey, { count: payments.length }),
+      action: { label: t('common.undo'), onPress: () => void undoPayments(payments) },
+    });
+    return result;
+  };
+}
