@@ -36,6 +36,7 @@ module.exports = {
       'RECORD_AUDIO',
       'WRITE_SETTINGS',
       'SYSTEM_ALERT_WINDOW',
+      'READ_MEDIA_IMAGES',
       'READ_EXTERNAL_STORAGE',
       'WRITE_EXTERNAL_STORAGE',
     ].map((name) => `android.permission.${name}`),

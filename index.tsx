@@ -8,6 +8,7 @@ const services: Services = {
   ...phoneServices,
   firebase: {
     persistence: getReactNativePersistence,
+    linkOrigin: `https://${process.env.EXPO_PUBLIC_FIREBASE_AUTH_DOMAIN}`,
     options: {
       apiKey: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
       appId: process.env.EXPO_PUBLIC_FIREBASE_APP_ID,

@@ -29,6 +29,7 @@ export const emulated = createStore<{ firebase?: Firebase; userId?: string }>(()
 
 export const emulatedFirebase: FirebaseSetup = {
   options: { projectId: PROJECT_ID, apiKey: 'demo', authDomain: servedFrom.host },
+  linkOrigin: servedFrom.origin,
   persistence: (storage) =>
     Platform.OS === 'web' ? indexedDBLocalPersistence : getReactNativePersistence(storage),
   configure(firebase) {

@@ -13,6 +13,8 @@ export interface Firebase {
 
 export interface FirebaseSetup {
   options: FirebaseOptions;
+  /** The origin of the continue URL in Auth e-mails. */
+  linkOrigin: string;
   /** Where Auth keeps the sign-in, given the app's encrypted storage. */
   persistence(storage: ReactNativeAsyncStorage): Persistence;
   /** Runs before the first request, for settings such as other hosts or App Check. */
