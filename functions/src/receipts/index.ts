@@ -1,3 +1,19 @@
 import type { Feature } from '../feature';
+import { trackAttachments } from './attachments';
+import { eraseAccountReceipts, eraseGroupReceipts } from './erase';
+import { deleteReceiptJob } from './lifecycle';
+import { findReceipts } from './record';
+import { deleteOrphansJob, serveRegistration } from './register';
 
-export const receipts: Feature = {};
+export const receipts: Feature = {
+  endpoints: [serveRegistration],
+  consequences: [trackAttachments],
+  jobs: [deleteReceiptJob, deleteOrphansJob],
+  eraseGroup: eraseGroupReceipts,
+  eraseAccount: eraseAccountReceipts,
+  exportAccount: async (server, userId) => ({
+    receipts: (await findReceipts(server, 'userId', userId)).map(
+      ({ key, uploadedAt, status, groupId, expenseId }) => ({ key, uploadedAt, status, groupId, expenseId }),
+    ),
+  }),
+};
