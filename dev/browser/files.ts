@@ -16,5 +16,7 @@ export function browserFiles(): Files {
       URL.revokeObjectURL(uri);
       return bytes;
     },
+    writeTemporary: async (_fileName, bytes) => URL.createObjectURL(new Blob([new Uint8Array(bytes)])),
+    removeTemporary: async (uri) => URL.revokeObjectURL(uri),
   };
 }

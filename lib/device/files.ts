@@ -9,6 +9,10 @@ export interface Files {
   list(folder: string): Promise<string[]>;
   /** Reads the temporary file that a picker or the camera made, and deletes it. */
   takeTemporary(uri: string): Promise<Uint8Array>;
+  /** Writes `bytes` to `fileName` in the cache directory, for an API that takes a URI. Resolves to that URI. */
+  writeTemporary(fileName: string, bytes: Uint8Array): Promise<string>;
+  /** Deletes a temporary file without reading it. */
+  removeTemporary(uri: string): Promise<void>;
 }
 
 const at = (path: string) => new File(Paths.document, path);
@@ -29,5 +33,15 @@ export const phoneFiles: Files = {
   async takeTemporary(uri) {
     const file = new File(uri);
     return file.bytes().finally(() => file.delete());
+  },
+  async writeTemporary(fileName, bytes) {
+    const file = new File(Paths.cache, fileName);
+    file.create({ overwrite: true });
+    file.write(bytes);
+    return file.uri;
+  },
+  async removeTemporary(uri) {
+    const file = new File(uri);
+    if (file.exists) file.delete();
   },
 };
