@@ -10,6 +10,9 @@ export const receipts = {
   replaced: 'Receipt replaced',
   removed: 'Receipt removed',
   unavailable: 'Receipt photos aren’t available in this version of Quotino.',
+  proOnly: 'Attaching receipt photos is part of Quotino Pro. Viewing them is free for every member.',
+  seePro: 'See Pro',
+  fileName: 'receipt',
   camera: {
     deniedTitle: 'Camera access is off',
     settingsError: 'Open your phone’s settings and allow the camera for Quotino.',
@@ -23,6 +26,7 @@ export const receipts = {
       'Allow the camera in settings to photograph a receipt, or choose a photo that you already have.',
     takePhoto: 'Take photo',
     gallery: 'Choose from gallery',
+    galleryShort: 'Gallery',
     reviewTitle: 'Is it readable?',
     preparing: 'Preparing the photo',
     retake: 'Retake',

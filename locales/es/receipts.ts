@@ -12,6 +12,9 @@ export const receipts: Texts['receipts'] = {
   replaced: 'Recibo cambiado',
   removed: 'Recibo quitado',
   unavailable: 'Las fotos de recibos no están disponibles en esta versión de Quotino.',
+  proOnly: 'Adjuntar fotos de recibos forma parte de Quotino Pro. Verlas es gratis para todos los miembros.',
+  seePro: 'Descubrir Pro',
+  fileName: 'recibo',
   camera: {
     deniedTitle: 'El acceso a la cámara está desactivado',
     settingsError: 'Abre los ajustes del teléfono y permite que Quotino use la cámara.',
@@ -25,6 +28,7 @@ export const receipts: Texts['receipts'] = {
       'Permite la cámara en los ajustes para fotografiar un recibo, o elige una foto que ya tengas.',
     takePhoto: 'Hacer una foto',
     gallery: 'Elegir de la galería',
+    galleryShort: 'Galería',
     reviewTitle: '¿Se lee bien?',
     preparing: 'Preparando la foto',
     retake: 'Repetir',

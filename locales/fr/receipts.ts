@@ -12,6 +12,10 @@ export const receipts: Texts['receipts'] = {
   replaced: 'Reçu remplacé',
   removed: 'Reçu retiré',
   unavailable: 'Les photos de reçus ne sont pas disponibles dans cette version de Quotino.',
+  proOnly:
+    'Joindre des photos de reçus fait partie de Quotino Pro. Les consulter est gratuit pour tous les membres.',
+  seePro: 'Découvrir Pro',
+  fileName: 'recu',
   camera: {
     deniedTitle: 'L’accès à l’appareil photo est désactivé',
     settingsError: 'Ouvrez les réglages du téléphone et autorisez l’appareil photo pour Quotino.',
@@ -25,7 +29,8 @@ export const receipts: Texts['receipts'] = {
       'Autorisez l’appareil photo dans les réglages pour photographier un reçu, ou choisissez une photo existante.',
     takePhoto: 'Prendre une photo',
     gallery: 'Choisir dans la galerie',
-    reviewTitle: 'Est-il lisible ?',
+    galleryShort: 'Galerie',
+    reviewTitle: 'Est-il lisible ?',
     preparing: 'Préparation de la photo',
     retake: 'Reprendre',
     rotate: 'Pivoter',
@@ -51,7 +56,7 @@ export const receipts: Texts['receipts'] = {
     saveWithoutPhoto: 'Enregistrer sans photo',
   },
   remove: {
-    title: 'Retirer ce reçu ?',
+    title: 'Retirer ce reçu ?',
     stops: 'La photo est supprimée pour tout le groupe.',
     stays: 'La dépense et sa répartition ne changent pas.',
   },

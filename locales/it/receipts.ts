@@ -12,6 +12,9 @@ export const receipts: Texts['receipts'] = {
   replaced: 'Scontrino sostituito',
   removed: 'Scontrino rimosso',
   unavailable: 'Le foto degli scontrini non sono disponibili in questa versione di Quotino.',
+  proOnly: 'Con Quotino Pro puoi allegare le foto degli scontrini. Vederle è gratis per tutti i membri.',
+  seePro: 'Scopri Pro',
+  fileName: 'scontrino',
   camera: {
     deniedTitle: 'L’accesso alla fotocamera è disattivato',
     settingsError: 'Apri le impostazioni del telefono e consenti a Quotino di usare la fotocamera.',
@@ -25,6 +28,7 @@ export const receipts: Texts['receipts'] = {
       'Consenti la fotocamera nelle impostazioni per fotografare uno scontrino, oppure scegli una foto che hai già.',
     takePhoto: 'Scatta una foto',
     gallery: 'Scegli dalla galleria',
+    galleryShort: 'Galleria',
     reviewTitle: 'Si legge bene?',
     preparing: 'Preparazione della foto',
     retake: 'Ripeti',
