@@ -12,6 +12,8 @@ const PIECES_PER_READ = 4;
 /** Written last, and the only thing that names the pieces: until it is, the copy on disk is the old one, whole. */
 export interface Manifest {
   group: Group;
+  /** True if the pieces hold every row of `group`. */
+  complete: boolean;
   through: Record<RowKind, number>;
   pieces: Record<RowKind, number[]>;
 }
@@ -47,28 +49,30 @@ export class GroupCopy {
   async load(manifest: Manifest, kind: RowKind, onFirstRows?: () => void): Promise<void> {
     const table: Table = this.replica.tables[kind];
     this.manifestOnDisk = JSON.stringify(manifest);
-    let whole = true;
+    let isIntact = true;
     for (const [index, numbers] of chunk([...manifest.pieces[kind]].reverse(), PIECES_PER_READ).entries()) {
       const read = numbers.map(async (number) => ({ number, rows: await this.readPiece(number) }));
       for (const { number, rows } of await Promise.all(read)) {
-        whole &&= rows !== undefined;
+        isIntact &&= rows !== undefined;
         if (!rows) continue;
         rows.forEach((row) => table.put(row));
         this.pieces[kind].unshift({ number, ids: rows.map(({ id }) => id) });
       }
       if (index === 0) onFirstRows?.();
     }
-    table.through = whole ? manifest.through[kind] : 0;
+    table.through = isIntact ? manifest.through[kind] : 0;
+    table.snapshotSeq = isIntact && manifest.complete ? manifest.group.heads[kind] : null;
   }
 
   /** Writes the replica as it is now, and returns the group that the disk then holds. One save at a time. */
   async save(): Promise<Group> {
-    const { group, tables } = this.replica;
+    const { group, tables, complete } = this.replica;
     const contents = new Map<number, StoredRow[]>();
     const unsaved = recordOf(ROW_KINDS, (kind) => [...tables[kind].unsaved]);
     const pieces = recordOf(ROW_KINDS, (kind) => this.repack(tables[kind], contents));
     const manifest: Manifest = {
       group,
+      complete,
       through: recordOf(ROW_KINDS, (kind) => Math.min(tables[kind].through, group.heads[kind])),
       pieces: recordOf(ROW_KINDS, (kind) => pieces[kind].map(({ number }) => number)),
     };

@@ -3,32 +3,44 @@ import type { Stop } from '@/lib/clock';
 import type { Remote } from '@/lib/remote/remote';
 import { changesAfter, type Cursor } from './queries';
 
-interface Followed<K extends RowKind> {
+export interface RowPage<K extends RowKind> {
+  rows: StoredRow<K>[];
+  /** A later listener can resume after this `seq` without missing a change. */
+  throughSeq: number;
+  isLastPage: boolean;
+}
+
+interface FollowOptions<K extends RowKind> {
   kind: K;
   groupId: string;
   afterSeq: number;
   pageSize: number;
-  onRows(rows: StoredRow<K>[], through: number): void;
+  onPage(page: RowPage<K>): void;
 }
 
-/** Follows one collection of a group. When a page fills it listens on from there, so history and news are one path. */
+/**
+ * Listens to the rows of `kind` that changed after `afterSeq`. A full page moves the listener to the next page,
+ * so the initial download and live updates share one code path.
+ */
 export function followRows<K extends RowKind>(
   remote: Remote,
-  { kind, groupId, afterSeq, pageSize, onRows }: Followed<K>,
+  { kind, groupId, afterSeq, pageSize, onPage }: FollowOptions<K>,
 ): Stop {
-  let stop: Stop;
-  function listenFrom(cursor: Cursor) {
-    stop = remote.listen(changesAfter(kind, groupId, cursor, pageSize), {
+  let unsubscribe: Stop;
+  function listenFromCursor(cursor: Cursor) {
+    unsubscribe = remote.listen(changesAfter(kind, groupId, cursor, pageSize), {
       next(rows) {
-        const last = rows.at(-1);
-        if (!last || rows.length < pageSize) return onRows(rows, last?.seq ?? cursor[0]);
-        stop();
-        listenFrom([last.seq, last.id]);
-        // One command can change many rows, so more with the last `seq` may be on the next page.
-        onRows(rows, last.seq - 1);
+        const lastRow = rows.at(-1);
+        if (!lastRow || rows.length < pageSize) {
+          return onPage({ rows, throughSeq: lastRow?.seq ?? cursor[0], isLastPage: true });
+        }
+        unsubscribe();
+        listenFromCursor([lastRow.seq, lastRow.id]);
+        // One command can change many rows, so the next page may hold more rows with `lastRow.seq`.
+        onPage({ rows, throughSeq: lastRow.seq - 1, isLastPage: false });
       },
     });
   }
-  listenFrom([afterSeq]);
-  return () => stop();
+  listenFromCursor([afterSeq]);
+  return () => unsubscribe();
 }

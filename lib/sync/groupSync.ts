@@ -8,7 +8,6 @@ import { GroupCopy, type Manifest } from './copy';
 import { followRows } from './follow';
 import { newestExpenses } from './queries';
 import { Replica } from './replica';
-import { emptyTables } from './table';
 
 export interface SyncContext {
   remote: Remote;
@@ -84,7 +83,7 @@ export class GroupSync {
 
   private async fetchFirstScreen(): Promise<void> {
     const page = await this.context.remote.fetch(newestExpenses(this.replica.group.id));
-    if (page.ok) this.replica.receiveRows('expenses', page.value);
+    if (page.ok) this.replica.tables.expenses.receive(page.value, this.replica.group.seq);
     this.changed();
   }
 
@@ -97,11 +96,11 @@ export class GroupSync {
   }
 
   private recountOnce(): void {
-    if (this.recounted || !this.replica.level) return;
+    if (this.recounted || !this.replica.complete) return;
     this.recounted = true;
-    if (this.replica.addsUp) return;
+    if (this.replica.hasConsistentNets()) return;
     this.stopListening();
-    this.replica.tables = emptyTables();
+    this.replica.clearTables();
   }
 
   /** Expenses are always followed. The rarer collections cost a listener only once the group says they changed. */
@@ -109,15 +108,15 @@ export class GroupSync {
     const { remote, pageSize } = this.context;
     const { latest, tables } = this.replica;
     for (const kind of ROW_KINDS) {
-      const afterSeq = tables[kind].through;
-      if (this.listeners.has(kind) || (kind !== 'expenses' && latest.heads[kind] <= afterSeq)) continue;
+      const isUpToDate = tables[kind].snapshotSeq === latest.heads[kind];
+      if (this.listeners.has(kind) || (kind !== 'expenses' && isUpToDate)) continue;
       const stop = followRows(remote, {
         kind,
         groupId: latest.id,
-        afterSeq,
+        afterSeq: tables[kind].through,
         pageSize,
-        onRows: (rows, through) => {
-          this.replica.receiveRows(kind, rows, through);
+        onPage: (page) => {
+          this.replica.receivePage(kind, page);
           this.changed();
         },
       });

@@ -2,6 +2,7 @@ import { recount, sameNets } from '@/core/balances/nets';
 import { matches, type Match, type RowSource } from '@/core/ledger/types';
 import type { Group } from '@/core/model/group';
 import { isLive, ROW_KINDS, type RowKind, type Rows, type StoredRow } from '@/core/model/rows';
+import type { RowPage } from './follow';
 import { emptyTables, type Tables } from './table';
 
 /**
@@ -15,21 +16,19 @@ export class Replica implements RowSource {
   tables: Tables = emptyTables();
   /** The newest document that the server has sent. */
   latest: Group;
+  /** True once the tables hold every row of `group`. */
+  complete = false;
 
   constructor(public group: Group) {
     this.latest = group;
   }
 
-  get complete(): boolean {
-    return ROW_KINDS.every((kind) => this.tables[kind].through >= this.group.heads[kind]);
+  /** Returns true if every table is an exact snapshot at the collection heads of `group`. */
+  isSnapshotOf(group: Group): boolean {
+    return ROW_KINDS.every((kind) => this.tables[kind].snapshotSeq === group.heads[kind]);
   }
 
-  /** Whether the rows are exactly those of the newest document. */
-  get level(): boolean {
-    return ROW_KINDS.every((kind) => this.tables[kind].through === this.latest.heads[kind]);
-  }
-
-  get addsUp(): boolean {
+  hasConsistentNets(): boolean {
     const { group, tables } = this;
     return sameNets(
       group.nets,
@@ -39,14 +38,20 @@ export class Replica implements RowSource {
 
   receiveGroup(group: Group): void {
     if (group.seq > this.latest.seq) this.latest = group;
-    this.advance();
+    this.advanceGroup();
   }
 
-  receiveRows<K extends RowKind>(kind: K, rows: readonly StoredRow<K>[], through = 0): void {
+  receivePage<K extends RowKind>(kind: K, { rows, throughSeq, isLastPage }: RowPage<K>): void {
     const table = this.tables[kind];
     table.receive(rows, this.group.seq);
-    table.through = Math.max(table.through, through);
-    this.advance();
+    table.through = Math.max(table.through, throughSeq);
+    table.snapshotSeq = isLastPage ? throughSeq : null;
+    this.advanceGroup();
+  }
+
+  clearTables(): void {
+    this.tables = emptyTables();
+    this.complete = false;
   }
 
   row<K extends RowKind>(kind: K, id: string): StoredRow<K> | undefined {
@@ -57,9 +62,11 @@ export class Replica implements RowSource {
     return [...this.tables[kind].rows.values()].filter(isLive<Rows[K]>).filter((row) => matches(row, match));
   }
 
-  private advance(): void {
-    if (this.group === this.latest || !this.level) return;
-    this.group = this.latest;
-    for (const kind of ROW_KINDS) this.tables[kind].admitEarly(this.group.seq);
+  private advanceGroup(): void {
+    if (this.group !== this.latest && this.isSnapshotOf(this.latest)) {
+      this.group = this.latest;
+      for (const kind of ROW_KINDS) this.tables[kind].admitEarly(this.group.seq);
+    }
+    if (this.isSnapshotOf(this.group)) this.complete = true;
   }
 }

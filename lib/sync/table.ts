@@ -12,6 +12,8 @@ export class Table<K extends RowKind = RowKind> {
   readonly unsaved = new Set<string>();
   /** Every change up to this `seq` has arrived. */
   through = 0;
+  /** The collection head at which `rows` and `early` are an exact snapshot. Null while pages remain to be read. */
+  snapshotSeq: number | null = 0;
 
   private sorted: readonly Rows[K][] = [];
   private unsorted = new Map<string, StoredRow<K>>();
