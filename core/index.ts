@@ -4,3 +4,4 @@ export { parseAmount } from './money/parse';
 export type { Result } from './result';
 export { dueDates } from './schedule/dueDates';
 export { splitByUnits } from './split/units';
+export { normaliseScan } from './wallet/scan';

@@ -1,0 +1,6 @@
+declare module 'qrcode' {
+  export function create(
+    text: string,
+    options: { errorCorrectionLevel: string },
+  ): { modules: { size: number } };
+}
