@@ -1,3 +1,7 @@
-import { phoneDisplay, type Display } from '@/lib/device/display';
+import type { Display } from '@/lib/device/display';
+import { expose } from '../controls';
 
-export const browserDisplay = (): Display => phoneDisplay;
+/** A browser cannot set the brightness, so this records the requested mode in `window.quotino.isCheckoutMode`. */
+export const browserDisplay = (): Display => ({
+  setCheckoutMode: async (isCheckoutMode) => expose({ isCheckoutMode }),
+});

@@ -1,3 +1,96 @@
 import type { Texts } from '../en';
 
-export const wallet: Texts['wallet'] = {};
+export const wallet: Texts['wallet'] = {
+  addCard: 'Añadir tarjeta',
+  scanCard: 'Escanear tarjeta',
+  editCard: 'Editar tarjeta',
+  typeCode: 'Escribir el código',
+  search: 'Buscar tarjetas',
+  yourCards: 'Tus tarjetas',
+  sharedIn: 'Compartidas en {{group}}',
+  sharedBy: 'La comparte {{name}}',
+  sharedByYou: 'La compartes tú',
+  endingIn: 'termina en {{suffix}}',
+  empty: {
+    title: 'Aún no hay tarjetas',
+    hint: 'Escanea una tarjeta de fidelidad una sola vez y enséñala en caja, incluso sin cobertura.',
+  },
+  notLoaded: {
+    title: 'Tus tarjetas aún no están en este teléfono',
+    hint: 'Se descargan en cuanto tengas conexión y después funcionan sin cobertura.',
+  },
+  noResults: 'Ninguna tarjeta encontrada',
+  group: {
+    emptyTitle: 'Aún no hay tarjetas compartidas',
+    emptyHint: 'Comparte una tarjeta de fidelidad y todo el grupo podrá enseñarla en caja.',
+    section: 'Tarjetas compartidas',
+    shareCard: 'Compartir tarjeta',
+    shareHint: 'Todos en {{group}} pueden enseñar las tarjetas que actives. Solo tú puedes cambiarlas.',
+  },
+  scanner: {
+    hint: 'Coloca el código de barras o el QR dentro del marco',
+    timeout: '¿No se lee? Enciende la linterna o escribe el número impreso en la tarjeta.',
+    denied:
+      'El acceso a la cámara está desactivado: escribe aquí el código. Para escanear, permítelo en los ajustes del teléfono.',
+    unsupportedFormat:
+      'Quotino no puede mostrar este tipo de código. Admite QR, EAN-13, EAN-8, UPC-A, Code 128 y Code 39.',
+    unsupportedContent: 'Este código contiene datos que Quotino no puede reproducir con exactitud.',
+    tooLong: 'Este código es demasiado largo para la pantalla de un teléfono.',
+    misread: 'La lectura no ha pasado la comprobación. Mantén quieta la tarjeta y vuelve a intentarlo.',
+  },
+  form: {
+    preview: 'Vista previa de la tarjeta',
+    previewHint: 'El código aparecerá aquí',
+    store: 'Tienda',
+    storePlaceholder: 'Nombre de la tienda',
+    storeRequired: 'Escribe el nombre de la tienda.',
+    code: 'Código',
+    codePlaceholder: 'Número bajo las barras',
+    format: 'Formato',
+    formatSuggested: 'Sugerido',
+    colour: 'Color',
+    shareWith: 'Compartir con',
+    shareHint: 'Los miembros pueden enseñar esta tarjeta en caja. Solo tú puedes cambiarla.',
+    noGroups: 'Cuando estés en un grupo, podrás compartir esta tarjeta con él.',
+    spaces:
+      'Estos espacios formarían parte del código. En casi todas las tarjetas solo sirven para leerlo mejor.',
+    removeSpaces: 'Quitar los espacios',
+    alreadyShared: 'Ya comparten contigo este código como «{{store}}».',
+    conflict: 'Esta tarjeta se ha cambiado en otro dispositivo. Estás viendo la última versión.',
+    restoreDraft: 'Recuperar lo que escribí',
+    save: 'Guardar tarjeta',
+    saved: 'Tarjeta guardada',
+  },
+  codeError: {
+    empty: 'Escribe el código de la tarjeta.',
+    tooLong: 'Este código es demasiado largo para que una caja lo lea como {{format}}.',
+    invalidCharacter: '{{format}} no admite «{{character}}». Cámbialo o elige otro formato.',
+    space: '{{format}} no admite espacios.',
+    wrongLength: '{{format}} tiene {{expected}} dígitos y este código tiene {{actual}}.',
+    wrongCheckDigit:
+      'El último dígito no cuadra con los demás en {{format}}. Busca una errata o elige Code 128.',
+    duplicate: 'Ya guardaste este código como «{{store}}».',
+  },
+  colours: {
+    indigo: 'Índigo',
+    blue: 'Azul',
+    green: 'Verde',
+    brown: 'Marrón',
+    red: 'Rojo',
+    pink: 'Rosa',
+    charcoal: 'Antracita',
+  },
+  display: {
+    symbol: 'Código de la tarjeta en formato {{format}}',
+    copy: 'Copiar el código',
+    hint: 'La pantalla sigue encendida y con brillo mientras la tarjeta esté abierta.',
+  },
+  deletion: {
+    action: 'Eliminar tarjeta',
+    title: '¿Eliminar «{{store}}»?',
+    leavesWallet: 'Desaparece de tus tarjetas en todos tus dispositivos.',
+    leavesGroups: 'También la pierden los grupos con los que la compartiste.',
+    pointsStay: 'Tus puntos y tu cuenta en la tienda no cambian.',
+    done: 'Tarjeta eliminada',
+  },
+};

@@ -1,3 +1,97 @@
 import type { Texts } from '../en';
 
-export const wallet: Texts['wallet'] = {};
+export const wallet: Texts['wallet'] = {
+  addCard: 'Ajouter une carte',
+  scanCard: 'Scanner une carte',
+  editCard: 'Modifier la carte',
+  typeCode: 'Saisir le code',
+  search: 'Rechercher une carte',
+  yourCards: 'Vos cartes',
+  sharedIn: 'Partagées dans {{group}}',
+  sharedBy: 'Partagée par {{name}}',
+  sharedByYou: 'Partagée par vous',
+  endingIn: 'se termine par {{suffix}}',
+  empty: {
+    title: 'Pas encore de carte',
+    hint: 'Scannez une carte de fidélité une seule fois et présentez-la en caisse, même sans réseau.',
+  },
+  notLoaded: {
+    title: 'Vos cartes ne sont pas encore sur ce téléphone',
+    hint: 'Elles se téléchargent dès que vous êtes en ligne, puis fonctionnent sans réseau.',
+  },
+  noResults: 'Aucune carte trouvée',
+  group: {
+    emptyTitle: 'Pas encore de carte partagée',
+    emptyHint: 'Partagez une carte de fidélité : tout le groupe pourra la présenter en caisse.',
+    section: 'Cartes partagées',
+    shareCard: 'Partager une carte',
+    shareHint:
+      'Tous les membres de {{group}} peuvent présenter les cartes que vous activez. Personne d’autre que vous ne peut les modifier.',
+  },
+  scanner: {
+    hint: 'Placez le code-barres ou le QR code dans le cadre',
+    timeout: 'Le code ne passe pas ? Allumez la lampe ou saisissez le numéro imprimé sur la carte.',
+    denied:
+      'L’accès à l’appareil photo est désactivé : saisissez le code ici. Pour scanner, autorisez-le dans les réglages du téléphone.',
+    unsupportedFormat:
+      'Quotino ne peut pas afficher ce type de code. Il prend en charge QR, EAN-13, EAN-8, UPC-A, Code 128 et Code 39.',
+    unsupportedContent: 'Ce code contient des données que Quotino ne peut pas reproduire à l’identique.',
+    tooLong: 'Ce code est trop long pour l’écran d’un téléphone.',
+    misread: 'Cette lecture n’a pas passé le contrôle. Tenez la carte immobile et réessayez.',
+  },
+  form: {
+    preview: 'Aperçu de la carte',
+    previewHint: 'Le code s’affichera ici',
+    store: 'Magasin',
+    storePlaceholder: 'Nom du magasin',
+    storeRequired: 'Saisissez le nom du magasin.',
+    code: 'Code',
+    codePlaceholder: 'Le numéro sous les barres',
+    format: 'Format',
+    formatSuggested: 'Suggéré',
+    colour: 'Couleur',
+    shareWith: 'Partager avec',
+    shareHint: 'Les membres peuvent présenter cette carte en caisse, mais pas la modifier.',
+    noGroups: 'Dès que vous ferez partie d’un groupe, vous pourrez y partager cette carte.',
+    spaces: 'Ces espaces feraient partie du code. Sur la plupart des cartes, ils ne servent qu’à la lecture.',
+    removeSpaces: 'Retirer les espaces',
+    alreadyShared: 'Ce code est déjà partagé avec vous sous le nom « {{store}} ».',
+    conflict: 'Cette carte a été modifiée sur un autre appareil. Voici sa dernière version.',
+    restoreDraft: 'Rétablir ma saisie',
+    save: 'Enregistrer la carte',
+    saved: 'Carte enregistrée',
+  },
+  codeError: {
+    empty: 'Saisissez le code de la carte.',
+    tooLong: 'Ce code est trop long pour être lu en caisse au format {{format}}.',
+    invalidCharacter:
+      '{{format}} ne peut pas contenir « {{character}} ». Corrigez-le ou choisissez un autre format.',
+    space: '{{format}} ne peut pas contenir d’espaces.',
+    wrongLength: '{{format}} compte {{expected}} chiffres, et ce code en a {{actual}}.',
+    wrongCheckDigit:
+      'Le dernier chiffre ne correspond pas aux autres pour {{format}}. Cherchez une faute de frappe ou choisissez Code 128.',
+    duplicate: 'Vous avez déjà enregistré ce code sous le nom « {{store}} ».',
+  },
+  colours: {
+    indigo: 'Indigo',
+    blue: 'Bleu',
+    green: 'Vert',
+    brown: 'Marron',
+    red: 'Rouge',
+    pink: 'Rose',
+    charcoal: 'Anthracite',
+  },
+  display: {
+    symbol: 'Code de la carte au format {{format}}',
+    copy: 'Copier le code',
+    hint: 'L’écran reste allumé et lumineux tant que la carte est ouverte.',
+  },
+  deletion: {
+    action: 'Supprimer la carte',
+    title: 'Supprimer « {{store}} » ?',
+    leavesWallet: 'Elle disparaît de vos cartes sur tous vos appareils.',
+    leavesGroups: 'Les groupes avec lesquels vous l’avez partagée la perdent aussi.',
+    pointsStay: 'Vos points et votre compte auprès du magasin ne changent pas.',
+    done: 'Carte supprimée',
+  },
+};

@@ -1,3 +1,96 @@
 import type { Texts } from '../en';
 
-export const wallet: Texts['wallet'] = {};
+export const wallet: Texts['wallet'] = {
+  addCard: 'Aggiungi carta',
+  scanCard: 'Scansiona una carta',
+  editCard: 'Modifica carta',
+  typeCode: 'Digita il codice',
+  search: 'Cerca tra le carte',
+  yourCards: 'Le tue carte',
+  sharedIn: 'Condivise in {{group}}',
+  sharedBy: 'Condivisa da {{name}}',
+  sharedByYou: 'Condivisa da te',
+  endingIn: 'termina con {{suffix}}',
+  empty: {
+    title: 'Ancora nessuna carta',
+    hint: 'Scansiona una carta fedeltà una volta sola e mostrala in cassa, anche senza rete.',
+  },
+  notLoaded: {
+    title: 'Le tue carte non sono ancora su questo telefono',
+    hint: 'Si scaricano appena torni online, poi funzionano anche senza rete.',
+  },
+  noResults: 'Nessuna carta trovata',
+  group: {
+    emptyTitle: 'Ancora nessuna carta condivisa',
+    emptyHint: 'Condividi una carta fedeltà e tutto il gruppo potrà mostrarla in cassa.',
+    section: 'Carte condivise',
+    shareCard: 'Condividi una carta',
+    shareHint: 'Tutti in {{group}} possono mostrare le carte che attivi. Solo tu puoi modificarle.',
+  },
+  scanner: {
+    hint: 'Tieni il codice a barre o il QR dentro la cornice',
+    timeout: 'Non si legge? Accendi la torcia o digita il numero stampato sulla carta.',
+    denied:
+      'L’accesso alla fotocamera è disattivato: digita qui il codice. Per scansionare, consentilo nelle impostazioni del telefono.',
+    unsupportedFormat:
+      'Quotino non può mostrare questo tipo di codice. Supporta QR, EAN-13, EAN-8, UPC-A, Code 128 e Code 39.',
+    unsupportedContent: 'Questo codice contiene dati che Quotino non può riprodurre esattamente.',
+    tooLong: 'Questo codice è troppo lungo per lo schermo di un telefono.',
+    misread: 'La lettura non ha superato il controllo. Tieni ferma la carta e riprova.',
+  },
+  form: {
+    preview: 'Anteprima della carta',
+    previewHint: 'Il codice comparirà qui',
+    store: 'Negozio',
+    storePlaceholder: 'Nome del negozio',
+    storeRequired: 'Inserisci il nome del negozio.',
+    code: 'Codice',
+    codePlaceholder: 'Il numero sotto le barre',
+    format: 'Formato',
+    formatSuggested: 'Suggerito',
+    colour: 'Colore',
+    shareWith: 'Condividi con',
+    shareHint: 'I membri possono mostrare questa carta in cassa. Solo tu puoi modificarla.',
+    noGroups: 'Quando farai parte di un gruppo, potrai condividere questa carta.',
+    spaces:
+      'Questi spazi farebbero parte del codice. Su quasi tutte le carte servono solo a leggerlo meglio.',
+    removeSpaces: 'Togli gli spazi',
+    alreadyShared: 'Questo codice è già condiviso con te come «{{store}}».',
+    conflict: 'Questa carta è stata modificata su un altro dispositivo. Stai vedendo l’ultima versione.',
+    restoreDraft: 'Recupera ciò che ho scritto',
+    save: 'Salva carta',
+    saved: 'Carta salvata',
+  },
+  codeError: {
+    empty: 'Inserisci il codice della carta.',
+    tooLong: 'Questo codice è troppo lungo perché una cassa lo legga come {{format}}.',
+    invalidCharacter: '{{format}} non può contenere «{{character}}». Correggilo o scegli un altro formato.',
+    space: '{{format}} non può contenere spazi.',
+    wrongLength: '{{format}} ha {{expected}} cifre, questo codice ne ha {{actual}}.',
+    wrongCheckDigit:
+      'L’ultima cifra non torna con le altre per {{format}}. Cerca un errore di battitura o scegli Code 128.',
+    duplicate: 'Hai già salvato questo codice come «{{store}}».',
+  },
+  colours: {
+    indigo: 'Indaco',
+    blue: 'Blu',
+    green: 'Verde',
+    brown: 'Marrone',
+    red: 'Rosso',
+    pink: 'Rosa',
+    charcoal: 'Antracite',
+  },
+  display: {
+    symbol: 'Codice della carta in formato {{format}}',
+    copy: 'Copia il codice',
+    hint: 'Lo schermo resta acceso e luminoso finché la carta è aperta.',
+  },
+  deletion: {
+    action: 'Elimina carta',
+    title: 'Eliminare «{{store}}»?',
+    leavesWallet: 'Sparisce dalle tue carte su tutti i tuoi dispositivi.',
+    leavesGroups: 'La perdono anche i gruppi con cui l’hai condivisa.',
+    pointsStay: 'I tuoi punti e il tuo account presso il negozio restano invariati.',
+    done: 'Carta eliminata',
+  },
+};

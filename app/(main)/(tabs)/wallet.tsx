@@ -1,12 +1,1 @@
-import { useTranslation } from 'react-i18next';
-import { Hero } from '@/components/ui/Hero';
-import { Screen } from '@/components/ui/Screen';
-
-export default function Tab() {
-  const { t } = useTranslation();
-  return (
-    <Screen>
-      <Hero nav="none" title={t('common.tabs.wallet')} />
-    </Screen>
-  );
-}
+export { WalletScreen as default } from '@/components/wallet/WalletScreen';

@@ -1,0 +1,1 @@
+export { CardDisplayScreen as default } from '@/components/wallet/display/CardDisplayScreen';

@@ -1,0 +1,1 @@
+export { ScanCardScreen as default } from '@/components/wallet/form/screens';
