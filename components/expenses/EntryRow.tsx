@@ -11,7 +11,7 @@ import { isExpense, type Entry } from '@/core/model/rows';
 import type { Ledger } from '@/lib/sync/ledger';
 import { describeEntry } from './describeEntry';
 import { ExpenseTile } from './ExpenseTile';
-import { QuestionedPill } from './QuestionedPill';
+import { isQuestioned, QuestionedPill } from './QuestionedPill';
 
 /** Each one that is given replaces the row's default text. */
 type TextOverrides = Pick<RowProps, 'subtitle' | 'value' | 'valueInk' | 'status'>;
@@ -30,7 +30,7 @@ export function EntryRow({ ledger, entry, ...overrides }: EntryRowProps) {
       people={people}
       currency={ledger.group.currency}
       isPending={ledger.pendingIds.has(entry.id)}
-      isQuestioned={ledger.suggestions.some(({ proposal }) => proposal.targetId === entry.id)}
+      hasSuggestion={isQuestioned(ledger, entry.id)}
       {...overrides}
     />
   );
@@ -41,11 +41,11 @@ interface ContentProps extends TextOverrides {
   people: People;
   currency: string;
   isPending: boolean;
-  isQuestioned: boolean;
+  hasSuggestion: boolean;
 }
 
 const EntryRowContent = memo(function EntryRowContent(props: ContentProps) {
-  const { entry, people, currency, isPending, isQuestioned, ...overrides } = props;
+  const { entry, people, currency, isPending, hasSuggestion, ...overrides } = props;
   const { t } = useTranslation();
   const format = useFormat();
   const expense = isExpense(entry) ? entry : null;
@@ -57,7 +57,7 @@ const EntryRowContent = memo(function EntryRowContent(props: ContentProps) {
         <>
           {!!expense?.subscriptionId && <Mark icon="repeat" label={t('expenses.marks.subscription')} />}
           {!!expense?.receiptKey && <Mark icon="attach" label={t('expenses.marks.receipt')} />}
-          {isPending ? <PendingPill /> : isQuestioned && <QuestionedPill />}
+          {isPending ? <PendingPill /> : hasSuggestion && <QuestionedPill />}
         </>
       }
       {...describeEntry(entry, { people, currency, format, t })}

@@ -1,7 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Pill } from '@/components/ui/Pill';
+import type { Ledger } from '@/lib/sync/ledger';
 
-/** Marks an entry that has a suggestion which is neither accepted nor withdrawn. */
+/** Returns whether `entryId` has a suggestion that is neither accepted nor withdrawn. */
+export const isQuestioned = ({ suggestions }: Ledger, entryId: string): boolean =>
+  suggestions.some(({ proposal }) => proposal.targetId === entryId);
+
 export function QuestionedPill() {
   const { t } = useTranslation();
   return <Pill tone="blue" label={t('expenses.marks.questioned')} />;

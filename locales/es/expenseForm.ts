@@ -1,3 +1,79 @@
 import type { Texts } from '../en';
 
-export const expenseForm: Texts['expenseForm'] = {};
+export const expenseForm: Texts['expenseForm'] = {
+  expense: {
+    add: 'Añadir gasto',
+    edit: 'Editar gasto',
+    save: 'Guardar gasto',
+    payer: 'Quién pagó',
+    split: 'Repartir entre',
+  },
+  refund: {
+    add: 'Añadir reembolso',
+    edit: 'Editar reembolso',
+    save: 'Guardar reembolso',
+    payer: 'Quién cobró',
+    split: 'Se devuelve a',
+    toggle: 'Es un reembolso',
+    hint: 'Dinero devuelto, como una fianza',
+  },
+  suggestion: {
+    edit: 'Sugerir un cambio',
+    save: 'Enviar sugerencia',
+    hint: 'Nada cambia hasta que {{name}} acepte tu sugerencia.',
+    sent: 'Sugerencia enviada a {{name}}',
+  },
+  title: 'Título',
+  titlePlaceholder: '¿Qué fue?',
+  category: 'Categoría',
+  note: 'Nota',
+  notePlaceholder: 'Añade una nota',
+  plusKey: 'Más',
+  split: {
+    mode: { equal: 'Por igual', amounts: 'Importes', shares: 'Partes' },
+    selectAll: 'Todos',
+    selectNone: 'Desmarcar',
+    extraCent: 'céntimo extra',
+    roundedUp: 'redondeado',
+    amountsIn: 'Importes en',
+    amountFor: 'Importe para {{name}}',
+    sharesFor: 'Partes para {{name}}',
+    moreShares: 'Una parte más para {{name}}',
+    fewerShares: 'Una parte menos para {{name}}',
+  },
+  remainder: {
+    noTotal: 'Las partes aparecen con el total',
+    assigned: '{{amount}} repartidos',
+    left: 'Faltan {{amount}}',
+    over: 'Sobran {{amount}}',
+    distribute: 'Repartir el resto',
+  },
+  usualSplit: {
+    title: 'Recordar este reparto',
+    hint: 'Tus próximos gastos aquí empiezan así',
+  },
+  conversion: {
+    add: 'Pagado en otra moneda',
+    paidIn: 'Pagado en {{currency}}',
+    remove: 'Volver a {{currency}}',
+    method: { rate: 'Tipo de cambio', charged: 'Importe cobrado' },
+    rate: 'Cambio',
+    invert: 'Invertir las monedas',
+    charged: 'Cobrado en la tarjeta, en {{currency}}',
+  },
+  conflict: {
+    body: 'Esta es la última versión. Tus cambios aún no se han guardado.',
+    restore: 'Recuperar lo que escribí',
+  },
+  deleted: {
+    body: 'Este gasto se ha eliminado mientras tanto. Si guardas, se añade como uno nuevo.',
+  },
+  errors: {
+    titleMissing: 'Escribe un título.',
+    nobodySelected: 'Marca al menos a una persona',
+    splitInvalid: 'Corrige la parte señalada',
+    unitsInvalid: 'Usa un número entero de 1 a {{max}}.',
+    rateMissing: 'Escribe un cambio mayor que cero.',
+    rateInvalid: 'Usa un número como 1,05, con 10 decimales como máximo.',
+  },
+};

@@ -1,3 +1,79 @@
 import type { Texts } from '../en';
 
-export const expenseForm: Texts['expenseForm'] = {};
+export const expenseForm: Texts['expenseForm'] = {
+  expense: {
+    add: 'Nouvelle dépense',
+    edit: 'Modifier la dépense',
+    save: 'Enregistrer la dépense',
+    payer: 'Payé par',
+    split: 'Partager entre',
+  },
+  refund: {
+    add: 'Remboursement',
+    edit: 'Modifier le remboursement',
+    save: 'Enregistrer le remboursement',
+    payer: 'Reçu par',
+    split: 'À reverser à',
+    toggle: 'C’est un remboursement',
+    hint: 'De l’argent rendu, comme une caution',
+  },
+  suggestion: {
+    edit: 'Proposer une modification',
+    save: 'Envoyer la proposition',
+    hint: 'Rien ne change tant que {{name}} n’a pas accepté votre proposition.',
+    sent: 'Proposition envoyée à {{name}}',
+  },
+  title: 'Titre',
+  titlePlaceholder: 'C’était pour quoi\u00a0?',
+  category: 'Catégorie',
+  note: 'Note',
+  notePlaceholder: 'Ajouter une note',
+  plusKey: 'Plus',
+  split: {
+    mode: { equal: 'À égalité', amounts: 'Montants', shares: 'Parts' },
+    selectAll: 'Tout le monde',
+    selectNone: 'Tout décocher',
+    extraCent: 'centime en plus',
+    roundedUp: 'arrondi',
+    amountsIn: 'Montants en',
+    amountFor: 'Montant pour {{name}}',
+    sharesFor: 'Parts pour {{name}}',
+    moreShares: 'Une part de plus pour {{name}}',
+    fewerShares: 'Une part de moins pour {{name}}',
+  },
+  remainder: {
+    noTotal: 'Les parts s’affichent avec le total',
+    assigned: '{{amount}} répartis',
+    left: 'Reste {{amount}}',
+    over: '{{amount}} de trop',
+    distribute: 'Répartir le reste',
+  },
+  usualSplit: {
+    title: 'Mémoriser ce partage',
+    hint: 'Proposé pour vos prochaines dépenses ici',
+  },
+  conversion: {
+    add: 'Payé dans une autre devise',
+    paidIn: 'Payé en {{currency}}',
+    remove: 'Revenir en {{currency}}',
+    method: { rate: 'Taux de change', charged: 'Somme débitée' },
+    rate: 'Taux',
+    invert: 'Inverser les devises',
+    charged: 'Débité sur la carte, en {{currency}}',
+  },
+  conflict: {
+    body: 'Voici la dernière version. Vos modifications ne sont pas encore enregistrées.',
+    restore: 'Rétablir ma saisie',
+  },
+  deleted: {
+    body: 'Cette dépense a été supprimée entre-temps. L’enregistrer en crée une nouvelle.',
+  },
+  errors: {
+    titleMissing: 'Saisissez un titre.',
+    nobodySelected: 'Cochez au moins une personne',
+    splitInvalid: 'Corrigez la part signalée',
+    unitsInvalid: 'Saisissez un nombre entier de 1 à {{max}}.',
+    rateMissing: 'Saisissez un taux supérieur à zéro.',
+    rateInvalid: 'Saisissez un nombre comme 1,05, avec 10 décimales au plus.',
+  },
+};

@@ -1,3 +1,79 @@
 import type { Texts } from '../en';
 
-export const expenseForm: Texts['expenseForm'] = {};
+export const expenseForm: Texts['expenseForm'] = {
+  expense: {
+    add: 'Aggiungi spesa',
+    edit: 'Modifica spesa',
+    save: 'Salva spesa',
+    payer: 'Chi ha pagato',
+    split: 'Dividi tra',
+  },
+  refund: {
+    add: 'Aggiungi rimborso',
+    edit: 'Modifica rimborso',
+    save: 'Salva rimborso',
+    payer: 'Chi ha ricevuto',
+    split: 'Da restituire a',
+    toggle: 'È un rimborso',
+    hint: 'Soldi restituiti, come una caparra',
+  },
+  suggestion: {
+    edit: 'Proponi una modifica',
+    save: 'Invia proposta',
+    hint: 'Non cambia nulla finché {{name}} non accetta la tua proposta.',
+    sent: 'Proposta inviata a {{name}}',
+  },
+  title: 'Titolo',
+  titlePlaceholder: 'Per che cosa?',
+  category: 'Categoria',
+  note: 'Nota',
+  notePlaceholder: 'Aggiungi una nota',
+  plusKey: 'Più',
+  split: {
+    mode: { equal: 'Parti uguali', amounts: 'Importi', shares: 'Quote' },
+    selectAll: 'Tutti',
+    selectNone: 'Deseleziona tutti',
+    extraCent: 'centesimo in più',
+    roundedUp: 'per eccesso',
+    amountsIn: 'Importi in',
+    amountFor: 'Importo per {{name}}',
+    sharesFor: 'Quote per {{name}}',
+    moreShares: 'Una quota in più per {{name}}',
+    fewerShares: 'Una quota in meno per {{name}}',
+  },
+  remainder: {
+    noTotal: 'Le quote compaiono con il totale',
+    assigned: '{{amount}} assegnati',
+    left: 'Restano {{amount}}',
+    over: '{{amount}} di troppo',
+    distribute: 'Dividi il resto',
+  },
+  usualSplit: {
+    title: 'Ricorda questa divisione',
+    hint: 'Le tue prossime spese qui partono così',
+  },
+  conversion: {
+    add: 'Pagato in un’altra valuta',
+    paidIn: 'Pagato in {{currency}}',
+    remove: 'Torna a {{currency}}',
+    method: { rate: 'Tasso di cambio', charged: 'Importo addebitato' },
+    rate: 'Tasso',
+    invert: 'Inverti le valute',
+    charged: 'Addebitato sulla carta, in {{currency}}',
+  },
+  conflict: {
+    body: 'Questa è la versione più recente. Le tue modifiche non sono ancora salvate.',
+    restore: 'Recupera quello che ho scritto',
+  },
+  deleted: {
+    body: 'Nel frattempo questa spesa è stata eliminata. Se salvi, viene aggiunta come nuova.',
+  },
+  errors: {
+    titleMissing: 'Inserisci un titolo.',
+    nobodySelected: 'Seleziona almeno una persona',
+    splitInvalid: 'Correggi la quota segnalata',
+    unitsInvalid: 'Usa un numero intero da 1 a {{max}}.',
+    rateMissing: 'Inserisci un tasso maggiore di zero.',
+    rateInvalid: 'Usa un numero come 1,05, con al massimo 10 decimali.',
+  },
+};

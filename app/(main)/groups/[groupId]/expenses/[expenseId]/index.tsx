@@ -1,0 +1,4 @@
+import { groupRoute } from '@/components/common/groupRoute';
+import { ExpenseScreen } from '@/components/expenses/detail/ExpenseScreen';
+
+export default groupRoute(ExpenseScreen);

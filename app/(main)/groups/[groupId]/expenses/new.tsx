@@ -1,0 +1,4 @@
+import { groupRoute } from '@/components/common/groupRoute';
+import { NewExpenseScreen } from '@/components/expenses/form/NewExpenseScreen';
+
+export default groupRoute(NewExpenseScreen);

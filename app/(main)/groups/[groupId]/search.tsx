@@ -1,0 +1,4 @@
+import { groupRoute } from '@/components/common/groupRoute';
+import { SearchScreen } from '@/components/expenses/search/SearchScreen';
+
+export default groupRoute(SearchScreen);
