@@ -1,1 +1,1 @@
-export { Missing as default } from '@/components/common/Missing';
+export { NotFoundScreen as default } from '@/components/common/Missing';

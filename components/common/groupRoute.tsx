@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType } from 'react';
-import { useStore } from 'zustand';
-import { useLedger, useSession } from '@/lib/session/hooks';
+import { useLedger } from '@/lib/session/hooks';
 import type { Ledger } from '@/lib/sync/ledger';
 import { Missing } from './Missing';
 
@@ -10,7 +9,6 @@ export function groupRoute(GroupScreen: ComponentType<{ ledger: Ledger }>) {
   return function GroupRoute() {
     const { groupId } = useLocalSearchParams<{ groupId: string }>();
     const ledger = useLedger(groupId);
-    const heard = useStore(useSession().ledgers.store, (state) => state.heard);
-    return ledger ? <GroupScreen ledger={ledger} /> : <Missing loading={!heard} />;
+    return ledger ? <GroupScreen ledger={ledger} /> : <Missing />;
   };
 }

@@ -32,21 +32,28 @@ export const isShown = ({ refusal }: OutboxItem): boolean =>
 
 export const isUnsent = ({ seq }: OutboxItem): boolean => seq === null;
 
-/** The next to send. One whose fate is unknown goes first: a later number would vouch for it. */
-export function nextToSend(
+/** Returns true if the command of `item` reads or writes any of `ids`. */
+export function referencesAnyId(item: OutboxItem, ids: readonly string[]): boolean {
+  const json = JSON.stringify([item.command, item.writes]);
+  return ids.some((id) => json.includes(`"${id}"`));
+}
+
+/**
+ * Returns the next item to send. An in-flight item has priority, because a higher `mark.number` on the server
+ * implies that all lower numbers were processed.
+ */
+export function findNextItem(
   items: readonly OutboxItem[],
   isHeld: (item: OutboxItem) => boolean,
 ): OutboxItem | undefined {
   const unsent = items.filter(isUnsent);
-  const underWay = unsent.find(({ mark }) => mark !== null);
-  if (underWay) return underWay;
+  const inFlightItem = unsent.find(({ mark }) => mark !== null);
+  if (inFlightItem) return inFlightItem;
 
-  const blocked: string[] = [];
+  const blockedIds: string[] = [];
   for (const item of unsent) {
-    const text = JSON.stringify([item.command, item.writes]);
-    if (item.refusal === null && !isHeld(item) && !blocked.some((id) => text.includes(`"${id}"`)))
-      return item;
-    blocked.push(...item.writes);
+    if (item.refusal === null && !isHeld(item) && !referencesAnyId(item, blockedIds)) return item;
+    blockedIds.push(...item.writes);
   }
   return undefined;
 }

@@ -5,7 +5,7 @@ import { retryDelay, type Clock, type Stop } from '@/lib/clock';
 import type { Remote } from '@/lib/remote/remote';
 import type { Vault } from '@/lib/storage/vault';
 import type { Connection } from '@/lib/sync/connection';
-import { nextToSend, type OutboxItem } from './item';
+import { findNextItem, type OutboxItem } from './item';
 import type { Outbox } from './outbox';
 
 const MARK_KEY = 'lastMark';
@@ -56,7 +56,7 @@ export async function openSender({
   let stopWaiting: Stop | undefined;
 
   const next = () =>
-    nextToSend(outbox.store.getState().items, (item) => hooks.some((hook) => hook.holds?.(item)));
+    findNextItem(outbox.store.getState().items, (item) => hooks.some((hook) => hook.holds?.(item)));
 
   async function numbered(item: OutboxItem) {
     if (item.mark) return item;
