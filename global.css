@@ -1,8 +1,8 @@
-@import 'tailwindcss' source(none);
+@import 'tailwindcss';
 @import 'uniwind';
 
-@source './app';
-@source './components';
+@source not './dev';
+@source not './test';
 
 @theme static {
   --font-inter: 'Inter_400Regular';

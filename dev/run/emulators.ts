@@ -55,16 +55,16 @@ interface Options {
 }
 
 export async function startEmulators({ ports, host = LOOPBACK, keepIn }: Options): Promise<Service> {
-  const folder = workFolder(ports);
-  const logFile = path.join(folder, 'emulators.log');
+  const workDirectory = workFolder(ports);
+  const logFile = path.join(workDirectory, 'emulators.log');
   await bundleFunctions(ports);
-  writeConfig(folder, ports, host);
-  const kept = keepIn
+  writeConfig(workDirectory, ports, host);
+  const persistenceArgs = keepIn
     ? ['--export-on-exit', keepIn, ...(existsSync(keepIn) ? ['--import', keepIn] : [])]
     : [];
-  // The CLI finds a project's emulators through a file in the temporary folder, so each set gets its own.
-  const temporary = path.join(tmpdir(), `quotino-${ports.app}`);
-  mkdirSync(temporary, { recursive: true });
+  // The CLI locates a project's emulators through a file in TMPDIR, so each port set needs its own directory.
+  const tempDirectory = path.join(tmpdir(), `quotino-${ports.app}`);
+  mkdirSync(tempDirectory, { recursive: true });
   return startService({
     name: 'The Firebase emulators',
     command: [
@@ -74,10 +74,16 @@ export async function startEmulators({ ports, host = LOOPBACK, keepIn }: Options
       'auth,firestore,functions',
       '--project',
       PROJECT_ID,
-      ...kept,
+      ...persistenceArgs,
     ],
-    cwd: folder,
-    env: { ...QUIET, TMPDIR: temporary, FUNCTIONS_DISCOVERY_TIMEOUT: '120' },
+    cwd: workDirectory,
+    env: {
+      ...QUIET,
+      TMPDIR: tempDirectory,
+      FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+      // The emulator starts one process per concurrent invocation, up to 50 by default.
+      FUNCTIONS_EMULATOR_PARALLEL: '5',
+    },
     logFile,
     isReady: () => readFileSync(logFile, 'utf8').includes('All emulators ready'),
   });
