@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Month } from '@/core/days/day';
 import { LOCALES } from '@/core/locale';
+import type { PayoutDetails } from '@/core/payouts/details';
 import { personNameSchema, timeZoneSchema } from './fields';
 
 export const THEMES = ['system', 'light', 'dark'] as const;
@@ -25,7 +26,8 @@ export const profileSchema = z.strictObject({
 });
 export type Profile = z.infer<typeof profileSchema>;
 
-export interface User extends Profile {
+/** The payout fields are absent until the first save, and `iban` holds ciphertext. */
+export interface User extends Profile, Partial<PayoutDetails> {
   id: string;
   email: string;
   plan: 'free' | 'pro';
@@ -33,6 +35,8 @@ export interface User extends Profile {
   createdAt: number;
   /** Set when deletion starts. The server takes no call from the account afterwards. */
   deletedAt: number | null;
+  /** Increases with every save of the payout details, and is copied to the account's participants. */
+  payoutVersion?: number;
 }
 
 /** `usageCounters/{uid}_{month}` */
