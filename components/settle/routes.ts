@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import type { Transfer } from '@/core/balances/transfers';
 
+export const getBalancesPath = (groupId: string) => `/groups/${groupId}?tab=balances` as const;
+
 export const openStatement = (groupId: string, participantId: string) =>
   router.push(`/groups/${groupId}/people/${participantId}`);
 

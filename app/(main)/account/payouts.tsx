@@ -1,0 +1,1 @@
+export { PayoutFormScreen as default } from '@/components/payouts/PayoutFormScreen';

@@ -1,0 +1,4 @@
+import { groupRoute } from '@/components/common/groupRoute';
+import { StatementScreen } from '@/components/balances/StatementScreen';
+
+export default groupRoute(StatementScreen);

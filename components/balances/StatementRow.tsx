@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { EntryRow } from '@/components/expenses/EntryRow';
+import { balanceTone } from '@/components/ui/tones';
+import { useFormat } from '@/components/ui/useFormat';
+import type { StatementLine } from '@/core/statements/statement';
+import type { Ledger } from '@/lib/sync/ledger';
+
+export function StatementRow({ ledger, line }: { ledger: Ledger; line: StatementLine }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { currency } = ledger.group;
+  const postingTexts = line.postings.map(({ kind, amountMinor }) =>
+    t(`balances.statement.parts.${kind}`, { amount: format.money(Math.abs(amountMinor), currency) }),
+  );
+  // The running balance sums all older entries, so it is wrong while some are missing.
+  const runningBalance = ledger.complete
+    ? t('balances.statement.runningBalance', { amount: format.signed(line.balanceMinor, currency) })
+    : '';
+
+  return (
+    <EntryRow
+      ledger={ledger}
+      entry={line.entry}
+      subtitle={[format.day(line.entry.date), ...postingTexts].join(' · ')}
+      value={format.signed(line.changeMinor, currency)}
+      valueInk={balanceTone(line.changeMinor)}
+      status={runningBalance}
+    />
+  );
+}
