@@ -57,6 +57,10 @@ export function billCycles(draft: Draft, subscription: Subscription, through: Da
   if (dueDays.length === 0) return subscription;
   if (!hasBillablePeople(draft.group, subscription)) refuse('personUnavailable');
 
+  draft.preloadRows(
+    'expenses',
+    dueDays.map((day) => getBilledExpenseId(subscription.id, day)),
+  );
   const billedDays: Day[] = [];
   for (const day of dueDays) if (writeCycleExpense(draft, subscription, day)) billedDays.push(day);
 

@@ -12,7 +12,7 @@ import {
 } from '@/core/model/subscription';
 import { resolveId } from '@/core/people/roster';
 import { refuse } from '@/core/refusal';
-import { dropSuggestionsOf } from '@/core/suggestions/cleanup';
+import { dropSuggestionsOf, listSuggestions } from '@/core/suggestions/cleanup';
 import { billSubscription, hasBillablePeople } from './billing';
 import { changeSubscription, getCommandDay } from './change';
 import {
@@ -44,11 +44,9 @@ function validateFields(
 
 /** Deletes the requests to leave `subscriptionId` whose sender is not in `participantIds`. */
 function removeFulfilledLeaveRequests(draft: Draft, subscriptionId: string, participantIds: string[]): void {
-  for (const status of ['open', 'declined'] as const) {
-    for (const suggestion of draft.list('suggestions', { status })) {
-      if (suggestion.proposal.targetId === subscriptionId && !participantIds.includes(suggestion.createdBy))
-        draft.remove('suggestions', suggestion);
-    }
+  for (const suggestion of listSuggestions(draft)) {
+    if (suggestion.proposal.targetId === subscriptionId && !participantIds.includes(suggestion.createdBy))
+      draft.remove('suggestions', suggestion);
   }
 }
 

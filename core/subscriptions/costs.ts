@@ -38,14 +38,14 @@ export interface MonthlyTotals {
   savingMinor: number;
 }
 
-interface GroupSubscriptions {
+interface SubscriptionLedger {
   group: Pick<Group, 'people' | 'currency'>;
   me: { id: string };
   subscriptions: readonly Subscription[];
 }
 
 /** Returns one entry for each currency that has an active subscription in `ledgers`. */
-export function getMonthlyTotals(ledgers: readonly GroupSubscriptions[]): MonthlyTotals[] {
+export function getMonthlyTotals(ledgers: readonly SubscriptionLedger[]): MonthlyTotals[] {
   const totalsByCurrency = new Map<string, MonthlyTotals>();
   for (const { group, me, subscriptions } of ledgers) {
     const { currency } = group;

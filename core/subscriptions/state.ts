@@ -1,6 +1,7 @@
-import type { Day } from '@/core/days/day';
+import { daysBetween, type Day } from '@/core/days/day';
 import type { BillingState, ScheduleFields } from '@/core/model/subscription';
 import {
+  getCycleStart,
   getDueDayAfter,
   getDueDayOnOrAfter,
   getLaterDay,
@@ -8,12 +9,13 @@ import {
   type Schedule,
 } from '@/core/schedule/schedule';
 
-export type SubscriptionStatus = 'active' | 'paused' | 'ended';
+export const SUBSCRIPTION_STATUSES = ['active', 'paused', 'ended'] as const;
+export type SubscriptionStatus = (typeof SUBSCRIPTION_STATUSES)[number];
 
 export const hasEnded = ({ endDate, nextDue }: BillingState): boolean =>
   endDate !== null && nextDue > endDate;
 
-const isSameSchedule = (a: Schedule, b: Schedule): boolean =>
+export const isSameSchedule = (a: Schedule, b: Schedule): boolean =>
   a.startDate === b.startDate && a.cycle === b.cycle;
 
 /** A paused subscription counts as ended once resuming it on `today` would leave no cycle to bill. */
@@ -26,6 +28,21 @@ export function getStatus(state: BillingState, today: Day): SubscriptionStatus {
 export function listUnbilledDays(state: BillingState, through: Day): Day[] {
   const lastDay = state.endDate !== null && state.endDate < through ? state.endDate : through;
   return state.active ? listDueDays(state, state.nextDue, lastDay) : [];
+}
+
+/** Returns the next `count` due days, or fewer if `endDate` comes first. Empty if `state` is inactive. */
+export function listUpcomingDays(state: BillingState, count: number): Day[] {
+  const days: Day[] = [];
+  for (let next = state; next.active && days.length < count; next = advanceBilling(next, next.nextDue))
+    days.push(next.nextDue);
+  return days;
+}
+
+/** Returns the elapsed fraction, from 0 to 1, of the cycle that ends on `nextDue`. */
+export function getCycleProgress(state: BillingState, today: Day): number {
+  const cycleStart = getCycleStart(state, state.nextDue);
+  const fraction = daysBetween(cycleStart, today) / daysBetween(cycleStart, state.nextDue);
+  return Math.min(1, Math.max(0, fraction));
 }
 
 /** Sets `nextDue`. The result is active unless `nextDue` is past `endDate`. */

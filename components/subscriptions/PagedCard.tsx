@@ -1,0 +1,33 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+
+const INITIAL_ROW_COUNT = 6;
+const PAGE_SIZE = 30;
+
+interface Props<T> {
+  items: readonly T[];
+  /** Must return an element with a `key`. */
+  renderItem(item: T, index: number): ReactElement;
+}
+
+/** Renders the first rows of `items` in a card, with a button that appends the next page. */
+export function PagedCard<T>({ items, renderItem }: Props<T>) {
+  const { t } = useTranslation();
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const nextPageSize = Math.min(PAGE_SIZE, items.length - rowCount);
+  return (
+    <Card divided>
+      {items.slice(0, rowCount).map(renderItem)}
+      {nextPageSize > 0 && (
+        <Button
+          small
+          variant="plain"
+          label={t('subscriptions.showMore', { rowCount: nextPageSize })}
+          onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+        />
+      )}
+    </Card>
+  );
+}
