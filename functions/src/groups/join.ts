@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { INVITE_CODE_LENGTH, normaliseInviteCode } from '@/core/groups/inviteCode';
-import { joinGroup } from '@/core/groups/invites';
+import { buildInvitePreview, joinGroup, previewInvite } from '@/core/groups/invites';
 import type { Group } from '@/core/model/group';
 import { admitActor } from '@/core/people/membership';
 import { participantOf } from '@/core/people/roster';
@@ -9,26 +8,30 @@ import { loadUser } from '../account/user';
 import { transact } from '../db/transact';
 import { serve } from '../feature';
 import { changeGroup } from '../ledger/change';
+import { resolveInviteCode } from './inviteAttempts';
 
-export const serveJoin = serve(joinGroup, (server, { userId }, input) =>
-  transact(server.db, async (work) => {
+export const servePreview = serve(previewInvite, async (server, { userId }, { code }) =>
+  buildInvitePreview(await resolveInviteCode(server, userId, code), userId),
+);
+
+/** Adds the caller to the group that has the invite `code`. Idempotent for an account that is already a member. */
+export const serveJoin = serve(joinGroup, async (server, { userId }, { code }) => {
+  const { id: groupId, inviteCode } = await resolveInviteCode(server, userId, code);
+
+  return transact(server.db, async (work) => {
+    await work.load([`users/${userId}`, `groups/${groupId}`]);
     const user = await loadUser(work, userId);
-    const code = normaliseInviteCode(input.code);
-    if (code.length !== INVITE_CODE_LENGTH) refuse('wrongCode');
-    const [group] = await work.query<Group>({
-      collection: 'groups',
-      where: [['inviteCode', '==', code]],
-      limit: 1,
-    });
-    if (!group) refuse('wrongCode');
+    const group = work.peek<Group>(`groups/${groupId}`);
+    // The code can be renewed between the two transactions.
+    if (group?.inviteCode !== inviteCode) refuse('wrongCode');
 
     const participantId = participantOf(group, userId)?.id ?? randomUUID();
     if (!group.memberIds.includes(userId)) {
-      await changeGroup({ server, work, user }, group.id, (draft) => {
+      await changeGroup({ server, work, user }, groupId, (draft) => {
         admitActor(draft, participantId);
         draft.log(participantId, { type: 'person.joined', participantId });
       });
     }
-    return { groupId: group.id, participantId };
-  }),
-);
+    return { groupId, participantId };
+  });
+});
