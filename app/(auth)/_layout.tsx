@@ -1,5 +1,1 @@
-import { Stack } from 'expo-router';
-
-export default function SignedOutLayout() {
-  return <Stack screenOptions={{ headerShown: false }} />;
-}
+export { AuthNavigator as default } from '@/components/auth/AuthNavigator';

@@ -1,6 +1,13 @@
 import type { Locale } from '@/core/locale';
 import type { Theme } from '@/core/model/user';
 
+/** An account whose sign-in the server ended. Its offline copy and outbox are still on the device. */
+export interface ExpiredAccount {
+  userId: string;
+  email: string;
+  unsentCount: number;
+}
+
 /** What this phone remembers apart from any account. */
 export interface Preferences {
   /** Those of the signed-in account, kept so that the screens before sign-in match. */
@@ -13,6 +20,12 @@ export interface Preferences {
   pendingInvite: string | null;
   /** The address to which a sign-in link was sent. */
   linkEmail: string | null;
+  /** When this device last requested a verification e-mail for the unverified account, in epoch milliseconds. */
+  verificationSentAt: number | null;
+  /** When a password or sign-in link was last accepted on this device, in epoch milliseconds. */
+  authenticatedAt: number | null;
+  expiredAccount: ExpiredAccount | null;
+  appLockEnabled: boolean;
 }
 
 export const firstPreferences = (locale: Locale): Preferences => ({
@@ -22,4 +35,8 @@ export const firstPreferences = (locale: Locale): Preferences => ({
   lastUserId: null,
   pendingInvite: null,
   linkEmail: null,
+  verificationSentAt: null,
+  authenticatedAt: null,
+  expiredAccount: null,
+  appLockEnabled: false,
 });

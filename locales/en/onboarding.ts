@@ -1,1 +1,43 @@
-export const onboarding = {};
+export const onboarding = {
+  skip: 'Skip',
+  next: 'Next',
+  start: 'Get started',
+  progress: 'Step {{page}} of {{total}}',
+  groups: {
+    title: 'A group for every plan',
+    body: 'Flatmates, trips or one big night. Everyone sees the same balances, and it works with no signal.',
+    hint: 'Try it: pick a group',
+    samples: {
+      home: 'Our flat',
+      trip: 'Holiday',
+      party: 'Party',
+    },
+  },
+  expenses: {
+    title: 'Split it to the cent',
+    body: 'Equally, by amounts or by shares. Friends who don’t use the app count too.',
+    hint: 'Try it: tick who was there',
+    sample: 'Pizza night',
+    paidByYou: 'You paid',
+  },
+  subscriptions: {
+    title: 'Subscriptions on autopilot',
+    body: 'Choose who takes part, once. Every renewal is added and split for you.',
+    hint: 'Try it: jump ahead a month',
+    sample: 'Streaming',
+    each: '{{amount}} each',
+    billed: 'Split',
+    upcoming: 'Upcoming',
+    owed: 'You’re owed {{amount}}',
+    restart: 'Back to today',
+  },
+  cards: {
+    title: 'Loyalty cards, shared',
+    body: 'Scan a card once. Anyone in your group can show it at the till.',
+    hint: 'Try it: tap the card',
+    sample: 'Supermarket',
+    shared: 'Shared with your group',
+    showCode: 'Show the card’s code',
+    hideCode: 'Hide the card’s code',
+  },
+};

@@ -1,3 +1,56 @@
 import type { Texts } from '../en';
 
-export const settings: Texts['settings'] = {};
+export const settings: Texts['settings'] = {
+  freePlan: 'Gratis',
+  appearance: 'Apariencia',
+  theme: 'Tema',
+  themes: {
+    system: 'Sistema',
+    light: 'Claro',
+    dark: 'Oscuro',
+  },
+  language: 'Idioma',
+  account: 'Cuenta',
+  editName: 'Cambiar nombre',
+  password: {
+    title: 'Cambiar contraseña',
+    otherDevices:
+      'Tendrás que volver a entrar en tus otros dispositivos. Los enlaces mágicos siguen funcionando.',
+  },
+  lock: {
+    title: 'Bloqueo de la app',
+    hint: 'Cara, huella o código',
+    unavailable: 'Configura primero un bloqueo de pantalla en los ajustes del móvil.',
+    locked: 'Quotino está bloqueado',
+    prompt: 'Desbloquear Quotino',
+    unlock: 'Desbloquear',
+  },
+  help: 'Ayuda',
+  replayTutorial: 'Repetir el tutorial',
+  support: {
+    title: 'Contactar con soporte',
+    priorityHint: 'Prioritario con Pro',
+    intro: 'Haz una pregunta, avisa de un problema o propón una idea.',
+    proIntro: 'Tienes Pro, así que tu mensaje tiene prioridad.',
+    topic: 'Tema',
+    topics: {
+      question: 'Pregunta',
+      problem: 'Problema',
+      billing: 'Compras',
+      idea: 'Idea',
+    },
+    message: 'Mensaje',
+    replyHint: 'Respondemos a {{email}}. También se envían el idioma, la plataforma y la versión de la app.',
+    send: 'Enviar mensaje',
+    sent: 'Mensaje enviado. Te responderemos por correo.',
+    empty: 'Escribe primero tu mensaje.',
+    tooLong_one: 'Al mensaje le sobra {{count}} carácter.',
+    tooLong_other: 'Al mensaje le sobran {{count}} caracteres.',
+    dailyLimit: 'Puedes enviar {{max}} mensajes al día. Inténtalo mañana.',
+    offline: 'Hace falta conexión para enviar un mensaje o ver los anteriores.',
+    history: 'Tus mensajes',
+    priority: 'Prioritario',
+  },
+  deleteAccount: 'Eliminar cuenta',
+  version: 'Quotino, versión {{version}}',
+};

@@ -1,3 +1,141 @@
 import type { Texts } from '../en';
 
-export const auth: Texts['auth'] = {};
+export const auth: Texts['auth'] = {
+  fields: {
+    name: 'Votre nom',
+    nameHint: 'C’est le nom que voient vos groupes.',
+    email: 'E-mail',
+    password: 'Mot de passe',
+    currentPassword: 'Mot de passe actuel',
+    newPassword: 'Nouveau mot de passe',
+    passwordHint: 'Au moins {{min}} caractères.',
+    showPassword: 'Afficher le mot de passe',
+    hidePassword: 'Masquer le mot de passe',
+  },
+  signIn: {
+    title: 'Bienvenue sur Quotino',
+    subtitle: 'Vos frais partagés, au centime près.',
+    action: 'Se connecter',
+    forgot: 'Mot de passe oublié ?',
+    magicLink: 'Utiliser un lien magique',
+    newHere: 'Première visite ?',
+    signUp: 'Créer un compte',
+  },
+  signUp: {
+    title: 'Créez votre compte',
+    subtitle: 'C’est gratuit et prêt en une minute.',
+    action: 'Créer mon compte',
+  },
+  privacy: {
+    summary: 'Ni publicité, ni pistage, ni vente de données.',
+    link: 'Politique de confidentialité',
+  },
+  magicLink: {
+    title: 'Sans mot de passe',
+    subtitle: 'Nous vous envoyons un lien de connexion. Si vous n’avez pas de compte, il le crée.',
+    sent: 'Pour vous connecter, ouvrez le lien sur un téléphone équipé de Quotino. Il a été envoyé à :',
+  },
+  passwordReset: {
+    title: 'Réinitialiser le mot de passe',
+    subtitle: 'Nous vous envoyons un lien pour en choisir un nouveau.',
+    sent: 'Si cette adresse a un compte, elle va recevoir un lien de réinitialisation :',
+  },
+  newPassword: {
+    title: 'Choisissez un mot de passe',
+    save: 'Enregistrer le mot de passe',
+    saved: 'Mot de passe modifié',
+  },
+  inbox: {
+    title: 'Consultez vos e-mails',
+    send: 'Envoyer le lien',
+    spamHint: 'Rien reçu ? Regardez dans les indésirables.',
+    resend: 'Renvoyer',
+    resendIn: 'Renvoyer dans {{seconds}} s',
+    wrongAddress: 'Mauvaise adresse ?',
+    changeAddress: 'La modifier',
+  },
+  verify: {
+    sent: 'Pour terminer, ouvrez le lien de vérification envoyé à :',
+    unverifiedTitle: 'E-mail pas encore vérifié',
+    unverified:
+      'Pour vous connecter, ouvrez le lien de vérification de cette adresse ou demandez-en un autre.',
+    waiting: 'Nous continuons dès qu’il est ouvert.',
+    offline: 'Pas de connexion. Nous vérifierons dès votre retour en ligne.',
+    sendFailed: 'Votre compte est prêt, mais l’e-mail n’est pas parti. Renvoyez-le.',
+    done: 'E-mail vérifié',
+  },
+  restart: {
+    action: 'Recommencer',
+    title: 'Recommencer avec une autre adresse ?',
+    body: 'Le compte non vérifié de {{email}} sera supprimé.',
+    confirm: 'Supprimer et recommencer',
+  },
+  link: {
+    checking: 'Vérification du lien…',
+    failed: 'Ce lien n’a pas fonctionné',
+    confirmTitle: 'Confirmez votre e-mail',
+    confirmBody: 'Pour protéger votre compte, saisissez l’adresse qui a reçu ce lien.',
+  },
+  invite: {
+    title: 'Une invitation vous attend',
+    body: 'Elle s’ouvrira dès votre connexion.',
+  },
+  expired: {
+    title: 'Votre session a expiré',
+    body: 'Reconnectez-vous pour reprendre où vous en étiez.',
+    unsent_one:
+      '{{count}} modification non envoyée est conservée sur ce téléphone. Reconnectez-vous pour l’envoyer.',
+    unsent_other:
+      '{{count}} modifications non envoyées sont conservées sur ce téléphone. Reconnectez-vous pour les envoyer.',
+    remove: 'Retirer de ce téléphone',
+  },
+  firstVisit: {
+    loading: 'Ouverture de votre compte…',
+    creating: 'Préparation de votre compte…',
+    nameTitle: 'Comment vous appeler ?',
+    nameBody: 'Un prénom suffit. Vous pourrez le modifier.',
+    offlineTitle: 'En attente de connexion',
+    offlineBody:
+      'Une connexion est nécessaire pour ouvrir votre compte une première fois sur ce téléphone. Tout reprendra une fois en ligne.',
+    failed: 'Impossible de préparer le compte',
+  },
+  reauthenticate: {
+    title: 'Confirmez votre identité',
+    body: 'Saisissez votre mot de passe. Si vous n’en avez pas ou l’avez oublié, utilisez un lien.',
+    confirm: 'Confirmer',
+    sendLink: 'M’envoyer un lien',
+    linkSent: 'Un lien a été envoyé à {{email}}. Ouvrez-le sur ce téléphone pour continuer.',
+    done: 'Identité confirmée. Vous pouvez continuer.',
+  },
+  signOut: {
+    action: 'Se déconnecter',
+    title: 'Se déconnecter de ce téléphone ?',
+    stops: 'Vos groupes, cartes et photos sont retirés de ce téléphone.',
+    stays: 'Tout ce qui est synchronisé reste dans votre compte.',
+    unsent_one:
+      '{{count}} modification n’a pas encore été envoyée. Si vous vous déconnectez, elle sera perdue.',
+    unsent_other:
+      '{{count}} modifications n’ont pas encore été envoyées. Si vous vous déconnectez, elles seront perdues.',
+    discard: 'Abandonner et se déconnecter',
+  },
+  errors: {
+    nameRequired: 'Saisissez votre nom.',
+    emailRequired: 'Saisissez votre adresse e-mail.',
+    invalidEmail: 'Cette adresse e-mail n’est pas valide.',
+    emailTaken: 'Cette adresse a déjà un compte. Connectez-vous.',
+    passwordRequired: 'Saisissez votre mot de passe.',
+    shortPassword: 'Utilisez au moins {{min}} caractères.',
+    weakPassword: 'Choisissez un mot de passe plus sûr, avec majuscules, chiffres et symboles.',
+    wrongCredentials: 'E-mail ou mot de passe incorrect.',
+    wrongPassword: 'Mot de passe incorrect.',
+    accountDisabled: 'Ce compte a été désactivé.',
+    tooManyRequests: 'Trop de tentatives. Réessayez dans quelques minutes.',
+    network: 'Pas de connexion. Vérifiez votre réseau et réessayez.',
+    linkExpired: 'Le lien a expiré. Demandez-en un nouveau.',
+    linkInvalid: 'Le lien a déjà servi ou a été remplacé. Demandez-en un nouveau.',
+    linkMismatch: 'Le lien a été envoyé à une autre adresse.',
+    recentSignInNeeded: 'Saisissez votre mot de passe pour confirmer votre identité.',
+    sessionExpired: 'Votre session a expiré. Reconnectez-vous.',
+    unknown: 'Un problème est survenu. Réessayez dans un instant.',
+  },
+};

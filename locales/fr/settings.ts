@@ -1,3 +1,56 @@
 import type { Texts } from '../en';
 
-export const settings: Texts['settings'] = {};
+export const settings: Texts['settings'] = {
+  freePlan: 'Gratuit',
+  appearance: 'Apparence',
+  theme: 'Thème',
+  themes: {
+    system: 'Système',
+    light: 'Clair',
+    dark: 'Sombre',
+  },
+  language: 'Langue',
+  account: 'Compte',
+  editName: 'Modifier le nom',
+  password: {
+    title: 'Changer de mot de passe',
+    otherDevices:
+      'Vous devrez vous reconnecter sur vos autres appareils. Les liens magiques restent disponibles.',
+  },
+  lock: {
+    title: 'Verrouillage',
+    hint: 'Visage, empreinte ou code',
+    unavailable: 'Activez d’abord le verrouillage de l’écran dans les réglages du téléphone.',
+    locked: 'Quotino est verrouillé',
+    prompt: 'Déverrouiller Quotino',
+    unlock: 'Déverrouiller',
+  },
+  help: 'Aide',
+  replayTutorial: 'Revoir le tutoriel',
+  support: {
+    title: 'Contacter l’assistance',
+    priorityHint: 'Prioritaire avec Pro',
+    intro: 'Posez une question, signalez un problème ou proposez une idée.',
+    proIntro: 'Vous avez Pro : votre message passe en priorité.',
+    topic: 'Sujet',
+    topics: {
+      question: 'Question',
+      problem: 'Problème',
+      billing: 'Achat',
+      idea: 'Idée',
+    },
+    message: 'Message',
+    replyHint: 'Nous répondons à {{email}}. La langue, la plateforme et la version de l’app sont jointes.',
+    send: 'Envoyer le message',
+    sent: 'Message envoyé. Nous répondrons par e-mail.',
+    empty: 'Écrivez d’abord votre message.',
+    tooLong_one: 'Le message a {{count}} caractère de trop.',
+    tooLong_other: 'Le message a {{count}} caractères de trop.',
+    dailyLimit: 'Vous pouvez envoyer {{max}} messages par jour. Réessayez demain.',
+    offline: 'Une connexion est nécessaire pour envoyer un message ou voir les précédents.',
+    history: 'Vos messages',
+    priority: 'Prioritaire',
+  },
+  deleteAccount: 'Supprimer le compte',
+  version: 'Quotino, version {{version}}',
+};

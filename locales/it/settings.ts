@@ -1,3 +1,55 @@
 import type { Texts } from '../en';
 
-export const settings: Texts['settings'] = {};
+export const settings: Texts['settings'] = {
+  freePlan: 'Gratis',
+  appearance: 'Aspetto',
+  theme: 'Tema',
+  themes: {
+    system: 'Sistema',
+    light: 'Chiaro',
+    dark: 'Scuro',
+  },
+  language: 'Lingua',
+  account: 'Account',
+  editName: 'Cambia nome',
+  password: {
+    title: 'Cambia password',
+    otherDevices: 'Sugli altri dispositivi dovrai accedere di nuovo. I link magici continuano a funzionare.',
+  },
+  lock: {
+    title: 'Blocco app',
+    hint: 'Volto, impronta o codice',
+    unavailable: 'Imposta prima un blocco schermo nelle impostazioni del telefono.',
+    locked: 'Quotino è bloccato',
+    prompt: 'Sblocca Quotino',
+    unlock: 'Sblocca',
+  },
+  help: 'Aiuto',
+  replayTutorial: 'Rivedi il tutorial',
+  support: {
+    title: 'Contatta l’assistenza',
+    priorityHint: 'Prioritaria con Pro',
+    intro: 'Fai una domanda, segnala un problema o proponi un’idea.',
+    proIntro: 'Hai Pro, quindi il tuo messaggio ha la precedenza.',
+    topic: 'Argomento',
+    topics: {
+      question: 'Domanda',
+      problem: 'Problema',
+      billing: 'Acquisti',
+      idea: 'Idea',
+    },
+    message: 'Messaggio',
+    replyHint: 'Rispondiamo a {{email}}. Vengono inviate anche lingua, piattaforma e versione dell’app.',
+    send: 'Invia messaggio',
+    sent: 'Messaggio inviato. Ti risponderemo via e-mail.',
+    empty: 'Scrivi prima il messaggio.',
+    tooLong_one: 'Il messaggio ha {{count}} carattere di troppo.',
+    tooLong_other: 'Il messaggio ha {{count}} caratteri di troppo.',
+    dailyLimit: 'Puoi inviare {{max}} messaggi al giorno. Riprova domani.',
+    offline: 'Serve la connessione per inviare un messaggio o vedere quelli precedenti.',
+    history: 'I tuoi messaggi',
+    priority: 'Prioritario',
+  },
+  deleteAccount: 'Elimina account',
+  version: 'Quotino, versione {{version}}',
+};

@@ -1,0 +1,3 @@
+import { resolveIncomingUrl } from '@/lib/auth/emailLink';
+
+export const redirectSystemPath = ({ path }: { path: string }) => resolveIncomingUrl(path);
