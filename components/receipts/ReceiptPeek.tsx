@@ -9,6 +9,8 @@ import { ViewerButton } from './ViewerButton';
 /** Fractions of the window's height. The collapsed strip leaves room for a field above the keyboard. */
 const COLLAPSED_FRACTION = 0.16;
 const EXPANDED_FRACTION = 0.36;
+/** Where the strip starts, as a fraction of the photo's height: a total is usually printed below the middle. */
+const TOTAL_POSITION = 0.6;
 
 /** A scrollable strip of the receipt at full width, pinned above the expense form while it is filled in. */
 export function ReceiptPeek({ receiptKey }: { groupId: string; receiptKey: string }) {
@@ -19,14 +21,14 @@ export function ReceiptPeek({ receiptKey }: { groupId: string; receiptKey: strin
   const [isExpanded, setIsExpanded] = useState(false);
   const height = useWindowDimensions().height * (isExpanded ? EXPANDED_FRACTION : COLLAPSED_FRACTION);
 
-  function scrollToCentre(_contentWidth: number, contentHeight: number) {
-    scrollRef.current?.scrollTo({ y: (contentHeight - height) / 2, animated: false });
+  function scrollToTotal(_contentWidth: number, contentHeight: number) {
+    scrollRef.current?.scrollTo({ y: contentHeight * TOTAL_POSITION - height / 2, animated: false });
   }
 
   if (!uri) return null;
   return (
     <View testID="receipt-peek" className="shrink border-b border-line bg-black" style={{ height }}>
-      <ScrollView ref={scrollRef} keyboardShouldPersistTaps="always" onContentSizeChange={scrollToCentre}>
+      <ScrollView ref={scrollRef} keyboardShouldPersistTaps="always" onContentSizeChange={scrollToTotal}>
         <ViewerButton receipt={{ receiptKey }}>
           <View className="w-full" style={{ aspectRatio }}>
             <PhotoImage uri={uri} onLoad={({ source }) => setAspectRatio(source.width / source.height)} />

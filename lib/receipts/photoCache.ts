@@ -6,7 +6,7 @@ import type { Transfer } from './transfer';
 
 /** How many data URIs stay in memory. */
 const MEMORY_CAPACITY: Record<PhotoVariant, number> = { full: 6, thumbnail: 240 };
-export const THUMBNAIL_CONCURRENCY = 3;
+const THUMBNAIL_CONCURRENCY = 3;
 
 export interface ThumbnailOptions {
   /** Scales a full JPEG down. */

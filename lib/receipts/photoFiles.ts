@@ -6,12 +6,14 @@ import type { Cipher } from '@/lib/storage/types';
 export const PHOTO_VARIANTS = ['full', 'thumbnail'] as const;
 export type PhotoVariant = (typeof PHOTO_VARIANTS)[number];
 
-/** Encodes `key` as base64url, which is valid in a file name. */
+/** Encodes `key` as unpadded base64url, which needs no escaping in a file name or a URI. */
 export const encodeKey = (key: string): string =>
-  fromByteArray(new TextEncoder().encode(key)).replaceAll('+', '-').replaceAll('/', '_');
+  fromByteArray(new TextEncoder().encode(key)).replaceAll('+', '-').replaceAll('/', '_').replaceAll('=', '');
 
-const parseKey = (fileName: string) =>
-  new TextDecoder().decode(toByteArray(fileName.slice(0, fileName.indexOf('.'))));
+function parseKey(fileName: string): string {
+  const [encodedKey = ''] = fileName.split('.');
+  return new TextDecoder().decode(toByteArray(encodedKey.padEnd(Math.ceil(encodedKey.length / 4) * 4, '=')));
+}
 
 export type PhotoFiles = Awaited<ReturnType<typeof openPhotoFiles>>;
 

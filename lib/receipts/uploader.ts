@@ -4,7 +4,7 @@ import type { QueuedCommands } from './queuedCommands';
 import { hasLocalPhoto, isSuperseded, listQueuedPhotos, type QueuedPhoto } from './queuedPhotos';
 import type { UploadOutcome, Uploads } from './uploads';
 
-export const MAX_UPLOAD_ATTEMPTS = 4;
+const MAX_UPLOAD_ATTEMPTS = 4;
 
 /**
  * Holds every command that carries a local photo, uploads the photos one at a time and swaps in their media keys.
