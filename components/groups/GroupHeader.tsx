@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { heroBalanceInk } from '@/components/ui/tones';
 import { Touch } from '@/components/ui/Touch';
 import { useFormat } from '@/components/ui/useFormat';
+import { getBalanceStatus } from '@/core/groups/positions';
 import { activePeople, netOf } from '@/core/people/roster';
 import type { Ledger } from '@/lib/sync/ledger';
 
@@ -44,7 +45,7 @@ export function GroupHeader({ ledger, children }: { ledger: Ledger; children: Re
         <View accessible testID="group-balance" className="min-h-15 flex-1 justify-center">
           <View className="flex-row flex-wrap items-center gap-x-2">
             <Text variant="caption" ink="hero-muted">
-              {t(`groups.detail.${net > 0 ? 'owed' : net < 0 ? 'owing' : 'settled'}`)}
+              {t(`groups.detail.${getBalanceStatus(net)}`)}
             </Text>
             {pendingIds.has(group.id) && <PendingPill />}
           </View>

@@ -3,12 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BalancesTab } from '@/components/balances/BalancesTab';
 import { ExpenseList } from '@/components/expenses/ExpenseList';
+import { ClaimPrompt } from '@/components/people/ClaimPrompt';
 import { GroupSubscriptions } from '@/components/subscriptions/GroupSubscriptions';
 import { Screen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
 import { GroupCards } from '@/components/wallet/GroupCards';
+import { listedPeople } from '@/core/people/roster';
 import type { Ledger } from '@/lib/sync/ledger';
 import { GroupHeader } from './GroupHeader';
+import { InviteNudge } from './InviteNudge';
 
 const TABS = ['expenses', 'balances', 'subscriptions', 'cards'] as const;
 
@@ -28,6 +31,8 @@ export function GroupScreen({ ledger }: { ledger: Ledger }) {
           onChange={(tab) => router.setParams({ tab })}
         />
       </GroupHeader>
+      {listedPeople(ledger.group).length === 1 && <InviteNudge groupId={ledger.group.id} />}
+      <ClaimPrompt ledger={ledger} className="mx-3.5 mt-3" />
       <View className="flex-1">
         {selectedTab === 'expenses' && <ExpenseList ledger={ledger} />}
         {selectedTab === 'balances' && <BalancesTab ledger={ledger} />}

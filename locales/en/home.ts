@@ -1,1 +1,41 @@
-export const home = {};
+export const home = {
+  greeting: {
+    morning: 'Good morning, {{name}}',
+    afternoon: 'Good afternoon, {{name}}',
+    evening: 'Good evening, {{name}}',
+  },
+  overall: 'Overall',
+  owedToYou: 'Owed to you',
+  youOwe: 'You owe',
+  saved: 'Saved by sharing',
+  perMonth: '{{amount}} / month',
+  debt: 'You owe {{name}} {{amount}}',
+  settle: 'Settle',
+  settleWith: 'Settle with {{name}} in {{group}}',
+  moreDebts_one: 'Show {{count}} more',
+  moreDebts_other: 'Show {{count}} more',
+  noDebts: 'You don’t owe anyone',
+  addExpense: 'Add expense',
+  newGroup: 'New group',
+  join: 'Join with code',
+  yourGroups: 'Your groups',
+  status: {
+    owed: 'owed to you',
+    owing: 'you owe',
+    settled: 'settled up',
+  },
+  empty: {
+    title: 'Create your first group',
+    hint: 'A flat, a trip or a dinner: add what everyone paid, and Quotino works out who owes whom.',
+  },
+  notice: {
+    left: 'You left {{group}}',
+    deactivated: 'You no longer have access to {{group}}',
+    removed: 'You were removed from {{group}}',
+    groupDeleted: '{{group}} was deleted',
+    owed: 'You were owed {{amount}} at the time. The group can still record the payment.',
+    owing: 'You owed {{amount}} at the time. The group can still record your payment.',
+    settled: 'Your balance was zero.',
+    dismiss: 'Got it',
+  },
+};

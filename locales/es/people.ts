@@ -1,3 +1,66 @@
 import type { Texts } from '../en';
 
-export const people: Texts['people'] = {};
+export const people: Texts['people'] = {
+  creator: 'Gestiona el grupo',
+  member: 'Miembro',
+  name: 'Nombre',
+  nameRequired: 'Escribe un nombre.',
+  add: {
+    title: 'Añadir una persona',
+    hint: 'No necesita cuenta. Si se une más tarde, podrá ocupar este nombre.',
+    done: 'Has añadido a {{name}}',
+  },
+  statement: 'Ver extracto',
+  iban: 'IBAN',
+  ibanHint: 'Para pagarle por transferencia',
+  rename: {
+    action: 'Cambiar nombre',
+  },
+  balance: {
+    owed: 'A {{name}} le deben {{amount}}.',
+    owing: '{{name}} debe {{amount}}.',
+    settled: '{{name}} está al día.',
+  },
+  effects: {
+    noSplits: 'Queda fuera de los nuevos gastos y de las suscripciones.',
+    noAccess: 'Pierde el acceso, sus tarjetas dejan de compartirse y se renueva el código de invitación.',
+    codeRenewed: 'Se renueva el código de invitación.',
+    pauses: 'Las suscripciones que gestiona o paga se pausan.',
+    unlisted: 'Desaparece de la lista de personas.',
+    historyStays: 'Los gastos y pagos anteriores no cambian.',
+    balanceStays: 'Su saldo sigue en la lista y aún se puede liquidar.',
+    reversible: 'Puedes reactivar a esta persona cuando quieras.',
+  },
+  deactivate: {
+    action: 'Desactivar',
+    hint: 'Su saldo se conserva',
+    title: '¿Desactivar a {{name}}?',
+    done: 'Has desactivado a {{name}}',
+  },
+  remove: {
+    action: 'Quitar del grupo',
+    unsettled: 'Posible cuando su saldo esté a cero',
+    title: '¿Quitar a {{name}}?',
+    done: 'Has quitado a {{name}}',
+  },
+  reactivate: {
+    action: 'Reactivar',
+    title: '¿Reactivar a {{name}}?',
+    splits: 'Puede volver a participar en los nuevos gastos.',
+    access: 'Recupera el acceso y ve todo el historial del grupo.',
+    done: 'Has reactivado a {{name}}',
+  },
+  claim: {
+    action: 'Soy yo',
+    hint: 'Asume sus gastos y su saldo',
+    title: '¿Eres {{name}}?',
+    needsApproval: 'Nada cambia hasta que {{name}} acepte.',
+    merges: 'Sus gastos, pagos y saldo pasan a ser tuyos.',
+    permanent: 'Los dos perfiles se unen en uno. No se puede deshacer.',
+    send: 'Enviar solicitud',
+    sent: 'Solicitud enviada a {{name}}',
+    done: 'Has ocupado el lugar de {{name}}',
+    prompt: '{{member}} dice ser {{external}}',
+    review: 'Revisar',
+  },
+};

@@ -1,3 +1,66 @@
 import type { Texts } from '../en';
 
-export const people: Texts['people'] = {};
+export const people: Texts['people'] = {
+  creator: 'Gère le groupe',
+  member: 'Membre',
+  name: 'Nom',
+  nameRequired: 'Saisissez un nom.',
+  add: {
+    title: 'Ajouter une personne',
+    hint: 'Aucun compte n’est nécessaire. En rejoignant le groupe, cette personne pourra reprendre ce nom.',
+    done: 'Vous avez ajouté {{name}}',
+  },
+  statement: 'Voir le relevé',
+  iban: 'IBAN',
+  ibanHint: 'Pour payer par virement',
+  rename: {
+    action: 'Renommer',
+  },
+  balance: {
+    owed: 'On doit {{amount}} à {{name}}.',
+    owing: '{{name}} doit {{amount}}.',
+    settled: '{{name}} est à jour.',
+  },
+  effects: {
+    noSplits: 'Cette personne ne participe plus aux nouvelles dépenses ni aux abonnements.',
+    noAccess: 'Elle perd l’accès, ses cartes ne sont plus partagées et le code d’invitation est renouvelé.',
+    codeRenewed: 'Le code d’invitation est renouvelé.',
+    pauses: 'Les abonnements qu’elle gère ou paie sont mis en pause.',
+    unlisted: 'Son nom disparaît de la liste des personnes.',
+    historyStays: 'Les dépenses et paiements passés ne changent pas.',
+    balanceStays: 'Son solde reste affiché et peut toujours être réglé.',
+    reversible: 'Vous pouvez la réactiver à tout moment.',
+  },
+  deactivate: {
+    action: 'Désactiver',
+    hint: 'Son solde est conservé',
+    title: 'Désactiver {{name}} ?',
+    done: 'Vous avez désactivé {{name}}',
+  },
+  remove: {
+    action: 'Retirer du groupe',
+    unsettled: 'Possible quand son solde est à zéro',
+    title: 'Retirer {{name}} ?',
+    done: 'Vous avez retiré {{name}}',
+  },
+  reactivate: {
+    action: 'Réactiver',
+    title: 'Réactiver {{name}} ?',
+    splits: 'Cette personne peut de nouveau participer aux dépenses.',
+    access: 'Elle retrouve l’accès et voit tout l’historique du groupe.',
+    done: 'Vous avez réactivé {{name}}',
+  },
+  claim: {
+    action: 'C’est moi',
+    hint: 'Reprendre ses dépenses et son solde',
+    title: 'Êtes-vous {{name}} ?',
+    needsApproval: 'Rien ne change tant que {{name}} n’a pas accepté.',
+    merges: 'Ses dépenses, ses paiements et son solde deviennent les vôtres.',
+    permanent: 'Vous ne formez plus qu’une personne. C’est irréversible.',
+    send: 'Envoyer la demande',
+    sent: 'Demande envoyée à {{name}}',
+    done: 'Vous avez repris le profil {{name}}',
+    prompt: '{{member}} dit être {{external}}',
+    review: 'Voir',
+  },
+};

@@ -1,3 +1,66 @@
 import type { Texts } from '../en';
 
-export const people: Texts['people'] = {};
+export const people: Texts['people'] = {
+  creator: 'Gestisce il gruppo',
+  member: 'Membro',
+  name: 'Nome',
+  nameRequired: 'Inserisci un nome.',
+  add: {
+    title: 'Aggiungi una persona',
+    hint: 'Non serve un account. Se entra più tardi, potrà prendere questo posto.',
+    done: 'Hai aggiunto {{name}}',
+  },
+  statement: 'Vedi l’estratto',
+  iban: 'IBAN',
+  ibanHint: 'Per pagare con bonifico',
+  rename: {
+    action: 'Rinomina',
+  },
+  balance: {
+    owed: '{{name}} deve ricevere {{amount}}.',
+    owing: '{{name}} deve {{amount}}.',
+    settled: '{{name}} è in pari.',
+  },
+  effects: {
+    noSplits: 'Non partecipa più a nuove spese e abbonamenti.',
+    noAccess: 'Perde l’accesso, le sue carte non sono più condivise e il codice d’invito viene rinnovato.',
+    codeRenewed: 'Il codice d’invito viene rinnovato.',
+    pauses: 'Gli abbonamenti che gestisce o paga vanno in pausa.',
+    unlisted: 'Scompare dall’elenco delle persone.',
+    historyStays: 'Le spese e i pagamenti passati restano invariati.',
+    balanceStays: 'Il suo saldo resta in elenco e si può ancora saldare.',
+    reversible: 'Puoi riattivare questa persona quando vuoi.',
+  },
+  deactivate: {
+    action: 'Disattiva',
+    hint: 'Il saldo resta',
+    title: 'Disattivare {{name}}?',
+    done: 'Hai disattivato {{name}}',
+  },
+  remove: {
+    action: 'Rimuovi dal gruppo',
+    unsettled: 'Possibile quando il saldo è a zero',
+    title: 'Rimuovere {{name}}?',
+    done: 'Hai rimosso {{name}}',
+  },
+  reactivate: {
+    action: 'Riattiva',
+    title: 'Riattivare {{name}}?',
+    splits: 'Può di nuovo partecipare alle nuove spese.',
+    access: 'Riottiene l’accesso e vede tutto lo storico del gruppo.',
+    done: 'Hai riattivato {{name}}',
+  },
+  claim: {
+    action: 'Sono io',
+    hint: 'Prendi le sue spese e il suo saldo',
+    title: 'Sei {{name}}?',
+    needsApproval: 'Non cambia nulla finché {{name}} non accetta.',
+    merges: 'Le sue spese, i pagamenti e il saldo diventano tuoi.',
+    permanent: 'Diventate una sola persona. Non si può annullare.',
+    send: 'Invia richiesta',
+    sent: 'Richiesta inviata a {{name}}',
+    done: 'Hai preso il posto di {{name}}',
+    prompt: '{{member}} dice di essere {{external}}',
+    review: 'Vedi',
+  },
+};

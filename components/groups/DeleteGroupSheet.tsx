@@ -1,0 +1,85 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Notice } from '@/components/ui/Notice';
+import { isSettled } from '@/core/balances/nets';
+import { useOffline, useSession } from '@/lib/session/hooks';
+import type { Ledger } from '@/lib/sync/ledger';
+import { CommandSheet } from './CommandSheet';
+
+interface Props {
+  ledger: Ledger;
+  onClose(): void;
+}
+
+export function DeleteGroupSheet({ ledger, onClose }: Props) {
+  const { t } = useTranslation();
+  const { group } = ledger;
+
+  if (!isSettled(group)) {
+    return (
+      <ConfirmSheet
+        destructive={false}
+        icon="swap-horizontal-outline"
+        title={t('groups.delete.unsettledTitle')}
+        body={t('groups.delete.unsettledBody')}
+        confirmLabel={t('groups.delete.seeBalances')}
+        onConfirm={() => {
+          onClose();
+          router.dismissTo(`/groups/${group.id}?tab=balances`);
+        }}
+        onClose={onClose}
+      />
+    );
+  }
+
+  return (
+    <EraseGroupSheet
+      ledger={ledger}
+      commandType="group.delete"
+      title={t('groups.delete.title', { group: group.name })}
+      body={t('groups.delete.body')}
+      confirmLabel={t('groups.delete.action')}
+      onClose={onClose}
+    />
+  );
+}
+
+interface EraseProps extends Props {
+  commandType: 'group.delete' | 'person.leave';
+  title: string;
+  body: string;
+  confirmLabel: string;
+}
+
+/** Confirms a command that erases the group. It bypasses the outbox, so it is disabled until the group is synced. */
+export function EraseGroupSheet({
+  ledger: { group, pendingActivity },
+  commandType,
+  ...sheetProps
+}: EraseProps) {
+  const { t } = useTranslation();
+  const { dispatchOnline } = useSession();
+  const isOffline = useOffline();
+  const isBlocked = isOffline || pendingActivity.length > 0;
+
+  return (
+    <CommandSheet
+      {...sheetProps}
+      icon="trash-outline"
+      stops={[t('groups.delete.erases')]}
+      stays={[t('groups.delete.cardsStay')]}
+      disabled={isBlocked}
+      successText={t('groups.delete.done', { group: group.name })}
+      onSubmit={() => dispatchOnline({ type: commandType, groupId: group.id })}
+      onSuccess={() => router.dismissTo('/')}
+    >
+      {isBlocked && (
+        <Notice
+          icon="cloud-offline-outline"
+          text={isOffline ? t('refusals.offline') : t('groups.delete.unsynced')}
+        />
+      )}
+    </CommandSheet>
+  );
+}
