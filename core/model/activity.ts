@@ -8,6 +8,19 @@ import type { Proposal } from './suggestion';
 type PersonVerb = 'added' | 'renamed' | 'joined' | 'left' | 'removed' | 'deactivated' | 'reactivated';
 type SuggestionVerb = 'sent' | 'accepted' | 'declined' | 'withdrawn';
 
+export interface SuggestionEvent {
+  type: `suggestion.${SuggestionVerb}`;
+  proposal: Proposal;
+  senderId: string;
+  ownerId: string;
+  /** The target at the time of the event, so that the entry stays readable after the target is deleted. */
+  target:
+    | { kind: 'expenses'; fields: ExpenseFields }
+    | { kind: 'settlements'; amountMinor: number }
+    | { kind: 'subscriptions'; name: string }
+    | { kind: 'person' };
+}
+
 /** What happened. People appear by participant id, never by name. */
 export type ActivityEvent =
   | { type: 'group.created'; after: GroupFields }
@@ -22,7 +35,7 @@ export type ActivityEvent =
   | { type: 'settlement.added'; after: SettlementFields }
   | { type: 'settlement.deleted'; before: SettlementFields }
   | { type: 'reminder.sent'; debt: Transfer }
-  | { type: `suggestion.${SuggestionVerb}`; proposal: Proposal; senderId: string; ownerId: string }
+  | SuggestionEvent
   | SubscriptionEvent;
 
 /** `activity/{groupId}_{seq}_{n}` */

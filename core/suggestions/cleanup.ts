@@ -1,11 +1,18 @@
 import type { Draft } from '@/core/ledger/draft';
+import type { Suggestion } from '@/core/model/suggestion';
 
-/** Deletes the suggestions about a row or person that is going, and those that such a person sent. */
+/** Returns the group's suggestions. Filtering by `status` keeps the server from reading tombstones. */
+export function listSuggestions(draft: Draft): Suggestion[] {
+  return [
+    ...draft.list('suggestions', { status: 'open' }),
+    ...draft.list('suggestions', { status: 'declined' }),
+  ];
+}
+
+/** Deletes the suggestions whose target or sender is `id`, a row id or a participant id. */
 export function dropSuggestionsOf(draft: Draft, id: string): void {
-  for (const status of ['open', 'declined'] as const) {
-    for (const suggestion of draft.list('suggestions', { status })) {
-      if (suggestion.proposal.targetId === id || suggestion.createdBy === id)
-        draft.remove('suggestions', suggestion);
-    }
+  for (const suggestion of listSuggestions(draft)) {
+    if (suggestion.proposal.targetId === id || suggestion.createdBy === id)
+      draft.remove('suggestions', suggestion);
   }
 }

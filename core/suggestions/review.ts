@@ -1,0 +1,38 @@
+import type { RowSource } from '@/core/ledger/types';
+import type { Group } from '@/core/model/group';
+import type { Suggestion } from '@/core/model/suggestion';
+import { findProposalTarget, getTargetOwner, isProposalOutdated, type ProposalTarget } from './target';
+
+/** A suggestion together with the current state of its target. */
+export interface SuggestionReview {
+  suggestion: Suggestion;
+  target: ProposalTarget;
+  /** The participant who accepts or declines it. */
+  ownerId: string;
+  isOutdated: boolean;
+}
+
+interface GroupState {
+  group: Group;
+  source: RowSource;
+  suggestions: readonly Suggestion[];
+}
+
+/** Returns a review for each suggestion whose target is in `source`. */
+export function listReviews({ group, source, suggestions }: GroupState): SuggestionReview[] {
+  return suggestions.flatMap((suggestion) => {
+    const target = findProposalTarget(group, source, suggestion.proposal);
+    const owner = target && getTargetOwner(group, target);
+    if (!target || !owner) return [];
+    return {
+      suggestion,
+      target,
+      ownerId: owner.id,
+      isOutdated: isProposalOutdated(suggestion.proposal, target),
+    };
+  });
+}
+
+/** Whether `participantId` has yet to accept or decline the suggestion. */
+export const isAwaitingAnswer = (review: SuggestionReview, participantId: string): boolean =>
+  review.ownerId === participantId && review.suggestion.status === 'open';
