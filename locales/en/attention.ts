@@ -1,1 +1,88 @@
-export const attention = {};
+export const attention = {
+  title: 'Needs attention',
+  intro: 'These changes couldn’t be saved. They stay on this phone until you decide.',
+  empty: {
+    title: 'Nothing needs attention',
+    hint: 'If a change can’t be saved, it waits here for you, so nothing gets lost.',
+  },
+  fix: 'Fix',
+  view: 'View',
+  discard: 'Discard',
+  seePro: 'See Pro',
+  limitLifted: 'You have Pro now, so this can be saved.',
+  retrying: 'Sending it again',
+  discarded: 'Change discarded',
+  waiting_one: '{{count}} later change is waiting for this one.',
+  waiting_other: '{{count}} later changes are waiting for this one.',
+  planLimit: {
+    groups: 'The free plan has no room for another group.',
+    expenses: 'You have used all of this month’s expenses on the free plan.',
+    subscriptions: 'The free plan has no room for another active subscription.',
+    cards: 'The free plan has no room for another card.',
+    receipts: 'Receipt photos are part of Pro.',
+  },
+  confirm: {
+    title: 'Discard this change?',
+    body: 'It was never saved, and you can’t get it back.',
+    alsoDiscarded_one: 'The {{count}} change that you made in this group is discarded with it.',
+    alsoDiscarded_other: 'The {{count}} changes that you made in this group are discarded with it.',
+    sentNext_one:
+      'The {{count}} change waiting for it is sent next. If it can’t be saved, it is listed here.',
+    sentNext_other:
+      'The {{count}} changes waiting for it are sent next. Any that can’t be saved are listed here.',
+  },
+  duplicate: {
+    question: 'Is it the same payment?',
+    same: 'Yes, count it once',
+    different: 'No, record both',
+    countedOnce: 'The payment counts once',
+  },
+  command: {
+    group: {
+      create: 'New group',
+      edit: 'Edit to the group',
+      renewCode: 'New invite code',
+      delete: 'Deleting the group',
+    },
+    person: {
+      add: 'New person',
+      rename: 'New name',
+      remove: 'Removing a person',
+      deactivate: 'Deactivating a person',
+      reactivate: 'Reactivating a person',
+      leave: 'Leaving the group',
+    },
+    expense: {
+      add: 'New expense',
+      edit: 'Edit to an expense',
+      delete: 'Deleting an expense',
+      restore: 'Restoring an expense',
+    },
+    settlement: {
+      add: 'New payment',
+      delete: 'Undoing a payment',
+    },
+    subscription: {
+      add: 'New subscription',
+      edit: 'Edit to a subscription',
+      pause: 'Pausing a subscription',
+      resume: 'Resuming a subscription',
+      skip: 'Skipping a cycle',
+      unskip: 'Putting back a cycle',
+      delete: 'Deleting a subscription',
+    },
+    suggestion: {
+      send: 'Your suggestion',
+      accept: 'Accepting a suggestion',
+      decline: 'Declining a suggestion',
+      withdraw: 'Withdrawing a suggestion',
+    },
+    card: {
+      add: 'New card',
+      edit: 'Edit to a card',
+      delete: 'Deleting a card',
+    },
+    payout: 'Payment details',
+    account: 'Change to your settings',
+  },
+};
