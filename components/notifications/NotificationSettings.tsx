@@ -1,3 +1,70 @@
+import { openSettings } from 'expo-linking';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { useOutcome } from '@/components/common/useOutcome';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconTile, type IconName } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
+import { Section } from '@/components/ui/Section';
+import { ToggleRow } from '@/components/ui/Toggle';
+import type { Tone } from '@/components/ui/tones';
+import { NOTIFICATION_KINDS, type NotificationKind } from '@/core/model/user';
+import { useSession, useUser } from '@/lib/session/hooks';
+import { EnableButton } from './EnableButton';
+
+const KIND_ICONS: Record<NotificationKind, { name: IconName; tone: Tone }> = {
+  expenses: { name: 'receipt-outline', tone: 'coral' },
+  settlements: { name: 'checkmark-done-outline', tone: 'good' },
+  subscriptions: { name: 'repeat-outline', tone: 'accent' },
+  reminders: { name: 'notifications-outline', tone: 'warn' },
+  suggestions: { name: 'chatbubble-ellipses-outline', tone: 'blue' },
+};
+
+/** The "Notifications" section of Settings. The permission is per device and the toggles are per account. */
 export function NotificationSettings() {
-  return null;
+  const { t } = useTranslation();
+  const { notifications } = useSession();
+  const { status } = useStore(notifications.store);
+  const toggles = useUser().notifications;
+  const reportOutcome = useOutcome();
+
+  if (status === 'unavailable') {
+    return (
+      <Section title={t('push.title')}>
+        <Notice tone="accent" icon="notifications-off-outline" text={t('push.status.unavailable')} />
+      </Section>
+    );
+  }
+  return (
+    <Section title={t('push.title')}>
+      <Card divided>
+        {status === 'undetermined' && (
+          <View className="p-2">
+            <Notice tone="accent" icon="notifications-off-outline" text={t('push.status.undetermined')}>
+              <EnableButton />
+            </Notice>
+          </View>
+        )}
+        {status === 'denied' && (
+          <View className="p-2">
+            <Notice icon="notifications-off-outline" text={t('push.status.denied')}>
+              <Button small variant="outline" label={t('common.openSettings')} onPress={openSettings} />
+            </Notice>
+          </View>
+        )}
+        {NOTIFICATION_KINDS.map((kind) => (
+          <ToggleRow
+            key={kind}
+            leading={<IconTile {...KIND_ICONS[kind]} />}
+            title={t(`push.kinds.${kind}.title`)}
+            subtitle={t(`push.kinds.${kind}.hint`)}
+            on={toggles[kind]}
+            onChange={(isEnabled) => void notifications.setKindEnabled(kind, isEnabled).then(reportOutcome)}
+          />
+        ))}
+      </Card>
+    </Section>
+  );
 }

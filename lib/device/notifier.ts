@@ -1,17 +1,74 @@
-import { scheduleNotificationAsync } from 'expo-notifications';
-import type { PushMessage } from '@/lib/push/push';
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import type { PushMessage } from '@/core/notifications/api';
+import type { Stop } from '@/lib/clock';
 
-/** Shows notifications on this phone. */
+/** `denied` means that the system no longer shows its prompt, so only its settings can grant permission. */
+export type NotificationPermission = 'undetermined' | 'granted' | 'denied';
+
+/** Displays notifications on this device. */
 export interface Notifier {
+  /** Stored with the device token, so that the server can choose a delivery service. */
+  platform: string;
+  /** Enables display in the foreground and creates the Android channel, which the permission prompt requires. */
+  configure(channelName: string): Promise<void>;
+  getPermission(): Promise<NotificationPermission>;
   show(message: PushMessage): Promise<void>;
+  /** Calls `handler` once with the data of each tapped notification, including one that launched the app. */
+  onTap(handler: (data: unknown) => void): Stop;
+  dismissAll(): Promise<void>;
 }
 
+const CHANNEL_ID = 'activity';
+
 export const phoneNotifier: Notifier = {
-  async show({ id, title, body, path }) {
-    await scheduleNotificationAsync({
-      identifier: id,
-      content: { title, body, data: { path } },
-      trigger: null,
+  platform: Platform.OS,
+
+  async configure(channelName) {
+    Notifications.setNotificationHandler({
+      // Android shows no banner when `shouldPlaySound` is false.
+      handleNotification: async () => ({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: true,
+        shouldSetBadge: false,
+      }),
+    });
+    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+      name: channelName,
+      importance: Notifications.AndroidImportance.HIGH,
     });
   },
+
+  async getPermission() {
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (granted) return 'granted';
+    return canAskAgain ? 'undetermined' : 'denied';
+  },
+
+  async show({ id, userId, title, body, path }) {
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content: { title, body, data: { userId, path } },
+      trigger: { channelId: CHANNEL_ID },
+    });
+  },
+
+  onTap(handler) {
+    let lastIdentifier: string | undefined;
+    function handleResponse({ notification: { request } }: Notifications.NotificationResponse) {
+      Notifications.clearLastNotificationResponse();
+      // The launch response can arrive through both the getter and the listener.
+      if (request.identifier === lastIdentifier) return;
+      lastIdentifier = request.identifier;
+      handler(request.content.data);
+    }
+
+    const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+    const launchResponse = Notifications.getLastNotificationResponse();
+    if (launchResponse) handleResponse(launchResponse);
+    return () => subscription.remove();
+  },
+
+  dismissAll: () => Notifications.dismissAllNotificationsAsync(),
 };

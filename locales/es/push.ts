@@ -1,3 +1,41 @@
 import type { Texts } from '../en';
 
-export const push: Texts['push'] = {};
+export const push: Texts['push'] = {
+  title: 'Notificaciones',
+  channel: 'Actividad de los grupos',
+  enable: 'Activar',
+  enabled: 'Notificaciones activadas',
+  primer: {
+    title: 'Entérate de cada movimiento',
+    body: 'Recibe una notificación con tu parte cuando alguien añada un gasto o te pague.',
+    dismiss: 'Ahora no',
+  },
+  status: {
+    undetermined: 'Las notificaciones están desactivadas en este teléfono.',
+    denied:
+      'Las notificaciones están bloqueadas en los ajustes del teléfono. Sigues viéndolo todo en Actividad.',
+    unavailable: 'Esta versión de Quotino no envía notificaciones. Lo ves todo en Actividad.',
+  },
+  kinds: {
+    expenses: {
+      title: 'Gastos',
+      hint: 'Añadidos, editados o eliminados',
+    },
+    settlements: {
+      title: 'Pagos',
+      hint: 'Registrados o anulados',
+    },
+    subscriptions: {
+      title: 'Cobros de suscripciones',
+      hint: 'Cuando se cobra un ciclo',
+    },
+    reminders: {
+      title: 'Recordatorios',
+      hint: 'Cuando alguien te pide liquidar',
+    },
+    suggestions: {
+      title: 'Sugerencias',
+      hint: 'Las que recibes y las respuestas a las tuyas',
+    },
+  },
+};

@@ -1,7 +1,9 @@
-/** Delivers a notification to one device. */
+import type { PushMessage } from '@/core/notifications/api';
+
 export interface PushSender {
-  send(
-    token: string,
-    message: { id: string; title: string; body: string; path: string },
-  ): Promise<'sent' | 'deadToken'>;
+  /**
+   * Delivers `message` to the device that holds `token`. Resolves to `deadToken` if the token will never work
+   * again, and rejects on a failure that a retry may fix.
+   */
+  send(token: string, message: PushMessage): Promise<'sent' | 'deadToken'>;
 }
