@@ -36,8 +36,13 @@ export interface BillingState extends ScheduleFields {
   skippedDays: Day[];
 }
 
+/** The fields that billing advances. */
+export type BillingCheckpoint = Pick<BillingState, 'nextDue' | 'active' | 'billableFrom'>;
+
 /** `createdBy` is its owner, and changes when the owner leaves the group. */
 export interface Subscription extends RowMeta, SubscriptionFields, BillingState {
+  /** The billing state directly after the last command. The daily job does not change it. */
+  checkpoint: BillingCheckpoint;
   /** Due days whose expense a delayed command removed. Unlike a deleted expense, these can be billed again. */
   retractedDays: Day[];
   /** Oldest first. The last one is today's `amountMinor`. */

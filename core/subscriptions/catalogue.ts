@@ -49,10 +49,10 @@ export const SERVICES: readonly Service[] = [
   { name: 'Apple TV', category: 'video', colour: '#48484F', glyph: 'tv' },
   { name: 'HBO Max', category: 'video', colour: '#4B32C9', glyph: 'film', aliases: ['HBO'] },
   { name: 'Paramount+', category: 'video', colour: '#0F62E0', glyph: 'film' },
-  { name: 'NOW', category: 'video', colour: '#0A7178', glyph: 'tv' },
+  { name: 'NOW', category: 'video', colour: '#0A7178', glyph: 'tv', aliases: ['NOW TV'] },
   { name: 'Sky', category: 'video', colour: '#2456C9', glyph: 'tv' },
   { name: 'DAZN', category: 'video', colour: '#39464E', glyph: 'football' },
-  { name: 'Canal+', category: 'video', colour: '#414146', glyph: 'tv', aliases: ['myCanal'] },
+  { name: 'Canal+', category: 'video', colour: '#414146', glyph: 'tv', aliases: ['Canal Plus', 'myCanal'] },
   { name: 'Movistar Plus+', category: 'video', colour: '#0B7FBF', glyph: 'tv', aliases: ['Movistar'] },
   { name: 'Mediaset Infinity', category: 'video', colour: '#A3308F', glyph: 'tv' },
   { name: 'ITVX', category: 'video', colour: '#1E5566', glyph: 'tv' },
@@ -138,10 +138,15 @@ const SPELLINGS = SERVICES.flatMap((service) =>
   listSpellings(service).map((spelling) => ({ spelling, service })),
 ).sort((a, b) => b.spelling.length - a.spelling.length);
 
+/** Service names that are also ordinary words, and so match only the entire text. */
+const AMBIGUOUS_SPELLINGS = ['NOW', 'Canal+'].map(normalizeWords);
+
 /** Returns the catalogue service that `name` contains as whole words ("Spotify Family"), or undefined. */
 export function findService(name: string): Service | undefined {
   const words = normalizeWords(name);
-  return SPELLINGS.find(({ spelling }) => words.includes(spelling))?.service;
+  return SPELLINGS.find(({ spelling }) =>
+    AMBIGUOUS_SPELLINGS.includes(spelling) ? words === spelling : words.includes(spelling),
+  )?.service;
 }
 
 /** Returns a key that is equal for two names of the same service, whether or not it is in the catalogue. */

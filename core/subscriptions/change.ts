@@ -1,4 +1,4 @@
-import { addDays, DAY_MS, type Day } from '@/core/days/day';
+import { DAY_MS, type Day } from '@/core/days/day';
 import { dayAt } from '@/core/days/zone';
 import { deleteExpense, editExpense } from '@/core/expenses/commands';
 import type { Draft } from '@/core/ledger/draft';
@@ -6,9 +6,8 @@ import { expenseFieldsSchema, fieldsOf, type ExpenseFields } from '@/core/model/
 import { isLive } from '@/core/model/rows';
 import type { Price, Subscription } from '@/core/model/subscription';
 import { refuse } from '@/core/refusal';
-import { listDueDays } from '@/core/schedule/schedule';
 import { billCycles, buildCycleExpense, getBilledExpenseId, hasBillablePeople } from './billing';
-import { listUnbilledDays } from './state';
+import { advanceBilling, getCheckpoint, listUnbilledDays } from './state';
 
 /** The device supplies a command's timestamp, so the server bounds how far back it can take effect. */
 const MAX_COMMAND_DELAY_MS = 90 * DAY_MS;
@@ -28,11 +27,10 @@ export function changeSubscription(
   transform: (subscription: Subscription, commandDay: Day) => Subscription,
 ): void {
   const commandDay = getCommandDay(draft, stored.updatedAt);
-  const interimDays = listInterimDays(draft, stored, commandDay);
-  const [firstInterimDay] = interimDays;
-  const before = firstInterimDay
-    ? { ...stored, active: true, nextDue: firstInterimDay, billableFrom: firstInterimDay }
-    : billCycles(draft, stored, commandDay);
+  const replayed = advanceBilling({ ...stored, ...stored.checkpoint }, commandDay);
+  // Interim days are due after `commandDay`, but were billed before the command reached the server.
+  const interimDays = listUnbilledDays(replayed, draft.today).filter((day) => day < stored.nextDue);
+  const before = interimDays.length > 0 ? replayed : billCycles(draft, stored, commandDay);
 
   const after = transform(before, commandDay);
   if (after.active && !hasBillablePeople(draft.group, after)) refuse('personUnavailable');
@@ -41,17 +39,7 @@ export function changeSubscription(
   const prices = buildPriceHistory(before, after);
   const result = billCycles(draft, { ...after, prices, retractedDays }, draft.today);
   if (result.active && !stored.active) draft.requirePlan('subscriptions');
-  draft.replace('subscriptions', result);
-}
-
-/** Returns the due days after `commandDay` that the server billed before the command reached it. */
-function listInterimDays(draft: Draft, stored: Subscription, commandDay: Day): Day[] {
-  return listDueDays(stored, addDays(commandDay, 1), draft.today).filter(
-    (day) =>
-      day < stored.nextDue &&
-      !stored.retractedDays.includes(day) &&
-      draft.stored('expenses', getBilledExpenseId(stored.id, day)) !== undefined,
-  );
+  draft.replace('subscriptions', { ...result, checkpoint: getCheckpoint(after) });
 }
 
 /** Parsing gives both objects the schema's key order, which makes their JSON comparable. */

@@ -17,6 +17,7 @@ import { billSubscription, hasBillablePeople } from './billing';
 import { changeSubscription, getCommandDay } from './change';
 import {
   applySchedule,
+  getCheckpoint,
   getRestorableDay,
   restoreCycle,
   resumeBilling,
@@ -68,7 +69,12 @@ export const subscriptionCommands = [
     const started = startBilling(fields, commandDay, backfill);
     const prices = [{ from: started.nextDue, amountMinor: fields.amountMinor }];
     draft.requirePlan('subscriptions');
-    draft.create('subscriptions', subscriptionId, { ...started, prices, retractedDays: [] });
+    draft.create('subscriptions', subscriptionId, {
+      ...started,
+      prices,
+      checkpoint: getCheckpoint(started),
+      retractedDays: [],
+    });
     draft.log(subscriptionId, { type: 'subscription.added', after: fields });
     billSubscription(draft, subscriptionId);
   }),

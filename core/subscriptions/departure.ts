@@ -3,6 +3,7 @@ import type { Participant } from '@/core/model/group';
 import { getSubscriptionFields, type Subscription } from '@/core/model/subscription';
 import { billCycles } from './billing';
 import { changeSubscription } from './change';
+import { getCheckpoint } from './state';
 
 /** Returns `subscription` without `participantId`, paused if no participant remains. */
 function excludeParticipant(subscription: Subscription, participantId: string): Subscription {
@@ -48,14 +49,16 @@ export function releaseSubscriptions(
     if (!isOwner && !isPayer && !subscription.participantIds.includes(leaver.id)) continue;
 
     const billed = billCycles(draft, subscription, draft.today);
-    const released = excludeParticipant(billed, leaver.id);
-    const active = released.active && !isOwner && !isPayer;
+    const released = excludeParticipant(
+      { ...billed, active: billed.active && !isOwner && !isPayer },
+      leaver.id,
+    );
     draft.replace('subscriptions', {
       ...released,
-      active,
+      checkpoint: getCheckpoint(released),
       createdBy: isOwner ? successor.id : released.createdBy,
     });
-    if (billed.active && !active)
+    if (billed.active && !released.active)
       draft.log(released.id, { type: 'subscription.paused', after: getSubscriptionFields(released) }, null);
   }
 }

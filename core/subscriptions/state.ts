@@ -1,5 +1,5 @@
 import { daysBetween, type Day } from '@/core/days/day';
-import type { BillingState, ScheduleFields } from '@/core/model/subscription';
+import type { BillingCheckpoint, BillingState, ScheduleFields } from '@/core/model/subscription';
 import {
   getCycleStart,
   getDueDayAfter,
@@ -17,6 +17,12 @@ export const hasEnded = ({ endDate, nextDue }: BillingState): boolean =>
 
 export const isSameSchedule = (a: Schedule, b: Schedule): boolean =>
   a.startDate === b.startDate && a.cycle === b.cycle;
+
+export const getCheckpoint = ({ nextDue, active, billableFrom }: BillingState): BillingCheckpoint => ({
+  nextDue,
+  active,
+  billableFrom,
+});
 
 /** A paused subscription counts as ended once resuming it on `today` would leave no cycle to bill. */
 export function getStatus(state: BillingState, today: Day): SubscriptionStatus {

@@ -97,8 +97,6 @@ export const subscriptions = {
     scheduleNote: 'The new schedule begins on {{day}}, after the period that is already billed.',
     pausedNote: 'This subscription stays paused. Your changes apply once you resume it.',
     endedNote: 'With this end date there are no further bills.',
-    conflictHint: 'The form now shows the latest version.',
-    restore: 'Restore what I typed',
   },
   errors: {
     nameEmpty: 'Enter a name, or choose a service.',

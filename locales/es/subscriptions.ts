@@ -99,8 +99,6 @@ export const subscriptions: Texts['subscriptions'] = {
     scheduleNote: 'El nuevo calendario empieza el {{day}}, tras el periodo ya cobrado.',
     pausedNote: 'La suscripción sigue en pausa. Tus cambios se aplicarán cuando la reanudes.',
     endedNote: 'Con esta fecha de fin no habrá más cobros.',
-    conflictHint: 'El formulario muestra ahora la última versión.',
-    restore: 'Recuperar lo que escribí',
   },
   errors: {
     nameEmpty: 'Escribe un nombre o elige un servicio.',

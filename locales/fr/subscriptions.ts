@@ -99,8 +99,6 @@ export const subscriptions: Texts['subscriptions'] = {
     scheduleNote: 'Le nouveau rythme commence le {{day}}, après la période déjà facturée.',
     pausedNote: 'Cet abonnement reste en pause. Vos modifications s’appliqueront à la reprise.',
     endedNote: 'Avec cette date de fin, il n’y aura plus d’échéance.',
-    conflictHint: 'Le formulaire affiche la dernière version.',
-    restore: 'Rétablir ma saisie',
   },
   errors: {
     nameEmpty: 'Saisissez un nom ou choisissez un service.',

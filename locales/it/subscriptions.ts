@@ -99,8 +99,6 @@ export const subscriptions: Texts['subscriptions'] = {
     scheduleNote: 'Le nuove scadenze partono dopo il periodo già addebitato. La prima: {{day}}.',
     pausedNote: 'L’abbonamento resta in pausa. Le modifiche varranno quando lo riprendi.',
     endedNote: 'Con questa data di fine non ci saranno altri addebiti.',
-    conflictHint: 'Il modulo ora mostra l’ultima versione.',
-    restore: 'Ripristina ciò che ho scritto',
   },
   errors: {
     nameEmpty: 'Scrivi un nome o scegli un servizio.',

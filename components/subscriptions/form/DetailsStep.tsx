@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
 import { useLeaveGuard } from '@/components/common/useLeaveGuard';
 import { useOutcome } from '@/components/common/useOutcome';
+import { ConflictNotice } from '@/components/expenses/form/notices';
 import { AmountInput } from '@/components/ui/AmountInput';
 import { Button } from '@/components/ui/Button';
 import { Hero } from '@/components/ui/Hero';
-import { Notice } from '@/components/ui/Notice';
 import { Body, Footer, Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useToast } from '@/components/ui/Toast';
@@ -74,16 +74,7 @@ export function DetailsStep({ ledger, form }: { ledger: Ledger; form: Subscripti
         </View>
       </Hero>
       <Body ref={scrollView}>
-        {form.hasConflict && (
-          <Notice title={t('refusals.conflict')} text={t('subscriptions.form.conflictHint')}>
-            <Button
-              small
-              variant="outline"
-              label={t('subscriptions.form.restore')}
-              onPress={form.restoreConflictingValues}
-            />
-          </Notice>
-        )}
+        {form.hasConflict && <ConflictNotice onRestore={form.restoreConflictingValues} />}
         <NameField
           autoFocus={focusedField === 'name'}
           name={values.name}
