@@ -5,6 +5,7 @@ import { FirstVisit } from '@/components/auth/FirstVisit';
 import { PendingInvite } from '@/components/groups/PendingInvite';
 import { NotificationWatcher } from '@/components/notifications/NotificationWatcher';
 import { AppLock } from '@/components/settings/AppLock';
+import { HandoffRestorer } from '@/components/settle/HandoffRestorer';
 import { HeroBannerContext } from '@/components/ui/Hero';
 import { updateProfile } from '@/core/account/open';
 import { useIdentity, useRuntime } from '@/lib/app/hooks';
@@ -34,6 +35,7 @@ function AccountScreens() {
         <Stack screenOptions={{ headerShown: false, freezeOnBlur: true }} />
         <ProfileFollower />
         <PendingInvite />
+        <HandoffRestorer />
         <NotificationWatcher />
       </AppLock>
     </UserContext>

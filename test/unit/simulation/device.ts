@@ -3,10 +3,9 @@ import type { Person } from '@/dev/scenario/person';
 import { openEngine, type Engine } from '@/lib/session/engine';
 import { createVault } from '@/lib/storage/vault';
 import type { MemoryDatabase } from '@/test/support/memoryDatabase';
+import { createMemoryStorage, IDENTITY_CIPHER, IDLE_PRESENCE } from '@/test/support/memoryDevice';
 import { createSimulatedRemote } from './remote';
 import type { Scheduler } from './scheduler';
-
-const IDENTITY_CIPHER = { seal: async (bytes) => bytes, open: async (bytes) => bytes };
 
 /** Runs the real sync engine on simulated storage and a simulated network. */
 export class SimulatedDevice {
@@ -57,8 +56,8 @@ export class SimulatedDevice {
     }
   }
 
-  /** Kills the app, which loses its unfinished disk writes, and launches it again. */
-  async restart() {
+  /** Kills the app, which loses its unfinished disk writes, and launches it with `openFeatures` on the engine. */
+  async restart(openFeatures = async (_engine: Engine) => {}) {
     const launchNumber = ++this.launchCount;
     this.engine?.close();
     this.engine = undefined;
@@ -68,7 +67,7 @@ export class SimulatedDevice {
       vault: createVault(this.createStorage(launchNumber), IDENTITY_CIPHER, 'account'),
       clock: this.scheduler.clock,
       presence: {
-        onNetwork: () => () => {},
+        ...IDLE_PRESENCE,
         onForeground: (listener) => {
           this.notifyForeground = listener;
           return () => {};
@@ -78,6 +77,7 @@ export class SimulatedDevice {
       pageSize: 3,
     });
     this.engine = engine;
+    await openFeatures(engine);
     engine.sender.start();
   }
 
@@ -91,11 +91,11 @@ export class SimulatedDevice {
           resolve();
         }),
       );
+    const storage = createMemoryStorage(this.disk);
     return {
-      getItem: async (key) => this.disk.get(key) ?? null,
-      getAllKeys: async () => [...this.disk.keys()],
-      multiRemove: (keys) => scheduleWrite(() => keys.forEach((key) => this.disk.delete(key))),
-      setItem: (key, value) => scheduleWrite(() => this.disk.set(key, value)),
+      ...storage,
+      multiRemove: (keys) => scheduleWrite(() => storage.multiRemove(keys)),
+      setItem: (key, value) => scheduleWrite(() => storage.setItem(key, value)),
     };
   }
 }
