@@ -21,7 +21,7 @@ export function StatementRow({ ledger, line }: { ledger: Ledger; line: Statement
     <EntryRow
       ledger={ledger}
       entry={line.entry}
-      subtitle={[format.day(line.entry.date), ...postingTexts].join(' · ')}
+      subtitle={`${format.day(line.entry.date)} · ${postingTexts.join('\n')}`}
       value={format.signed(line.changeMinor, currency)}
       valueInk={balanceTone(line.changeMinor)}
       status={runningBalance}

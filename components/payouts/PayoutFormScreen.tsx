@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useLeaveGuard } from '@/components/common/useLeaveGuard';
 import { useOutcome } from '@/components/common/useOutcome';
 import { useFirstDefined } from '@/components/settle/useFirstDefined';
-import { useRefusedItem } from '@/components/settle/useRefusedItem';
+import { useRefusedItem } from '@/components/common/useRefusedItem';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';

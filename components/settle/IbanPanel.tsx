@@ -44,7 +44,7 @@ export function IbanPanel({ group, iban, holder, amountMinor, handoff }: Props) 
           variant="outline"
           icon="copy-outline"
           label={t('settle.copyIban')}
-          onPress={() => handoff.copyIban(iban)}
+          onPress={() => handoff.copyIban(iban, amountMinor)}
           className="grow"
         />
         {isSepaTransfer(iban, group.currency) && (

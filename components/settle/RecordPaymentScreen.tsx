@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePeople } from '@/components/common/usePeople';
+import { useRefusedItem } from '@/components/common/useRefusedItem';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Body, Footer, Screen } from '@/components/ui/Screen';
@@ -15,7 +16,6 @@ import { PaymentFields } from './PaymentFields';
 import { PaymentHero } from './PaymentHero';
 import { BalancesPreview, OverpaymentNotice } from './PaymentPreview';
 import { usePaymentSubmission } from './usePaymentSubmission';
-import { useRefusedItem } from './useRefusedItem';
 
 function listRefusedPayments(item: OutboxItem | undefined): SettlementFields[] {
   const command = item?.command;

@@ -32,14 +32,15 @@ export function SettleForm({ ledger, transfer }: { ledger: Ledger; transfer: Tra
   const payer = people.get(transfer.from);
   const payee = people.get(transfer.to);
   const context = { payer, payee, currency, details: usePayoutDetails(payee) };
-  const handoff = useHandoff(currency);
+  const handoff = useHandoff(ledger.group, transfer);
   const bodyRef = useRef<ScrollView>(null);
 
   const formatPayable = (amountMinor: number) =>
     format.plain(Math.min(amountMinor, LIMITS.amountMinor), currency);
-  const initialAmountText = formatPayable(transfer.amountMinor);
+  const initialAmountText = formatPayable((handoff.restored ?? transfer).amountMinor);
   const [amountText, setAmountText] = useState(initialAmountText);
   const [method, setMethod] = useState(() => {
+    if (handoff.restored) return handoff.restored.method;
     const previousMethod = getDefaultMethod(ledger.settlements, payer, payee);
     return getMethodAvailability(previousMethod, context).isSelectable ? previousMethod : 'cash';
   });

@@ -3,7 +3,7 @@ import type { PaymentMethod } from '@/core/model/settlement';
 import { getMethodAvailability, type PaymentContext } from '@/core/payouts/availability';
 import { maskIban } from '@/core/payouts/iban';
 import { hasAmountInLink } from '@/core/payouts/links';
-import { hasAccess } from '@/core/people/roster';
+import { hasAccess, isExternal } from '@/core/people/roster';
 import { isPaymentApp } from '@/core/settlements/methods';
 import { useOffline } from '@/lib/session/hooks';
 
@@ -12,11 +12,19 @@ export function useMethodSubtitle(context: PaymentContext, isPayee: boolean) {
   const { t } = useTranslation();
   const isOffline = useOffline();
 
+  function describeMissingAccess() {
+    const person = hasAccess(context.payee) ? context.payer : context.payee;
+    if (person.former) return t('common.formerMember');
+    return t(isExternal(person) ? 'settle.unavailable.noAccount' : 'settle.unavailable.departed', {
+      name: person.name,
+    });
+  }
+
   return function getSubtitle(method: PaymentMethod): string | undefined {
     const { destination, reason } = getMethodAvailability(method, context);
     switch (reason) {
       case 'noAccess':
-        return t('settle.unavailable.noAccess');
+        return describeMissingAccess();
       case 'unsupportedCurrency':
         return t('settle.unavailable.currency', { currency: context.currency });
       case 'notLoaded':

@@ -4,6 +4,7 @@ import type { FeatureNeeds } from '@/lib/session/feature';
 import { openSavedStore } from '@/lib/storage/savedStore';
 import type { Ledger } from '@/lib/sync/ledger';
 import { getWrittenEntries, OWN_KEY, type PayoutCache } from './cache';
+import { openHandoffStore } from './handoff';
 import { startPrefetch } from './prefetch';
 
 /** Deletes the cached details of everyone who no longer shares a group with this account. */
@@ -18,6 +19,7 @@ function pruneCache(cache: StoreApi<PayoutCache>, ledgers: readonly Ledger[]): v
 /** Opens the encrypted on-device cache of payout details and keeps it current. */
 export async function openPayouts({ engine, onClose }: Pick<FeatureNeeds, 'engine' | 'onClose'>) {
   const cache = await openSavedStore<PayoutCache>(engine.vault, 'payouts', {});
+  const handoffStore = await openHandoffStore(engine.vault);
 
   engine.sender.addHooks({
     accepted(item) {
@@ -27,5 +29,5 @@ export async function openPayouts({ engine, onClose }: Pick<FeatureNeeds, 'engin
   });
   onClose(engine.ledgers.store.subscribe(({ all }) => pruneCache(cache, all)));
   onClose(startPrefetch(cache, engine));
-  return { cache };
+  return { cache, handoffStore };
 }
