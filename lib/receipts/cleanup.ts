@@ -1,4 +1,3 @@
-import { isLocalKey } from '@/core/receipts/keys';
 import type { Stop } from '@/lib/clock';
 import type { Engine } from '@/lib/session/engine';
 import type { PhotoCache } from './photoCache';
@@ -6,23 +5,26 @@ import type { PhotoFiles } from './photoFiles';
 import { getReceiptKey } from './queuedPhotos';
 
 /** Longer than the Undo toast, so that undoing a delete finds its photo. */
-export const EVICTION_DELAY_MS = 10_000;
+export const EVICTION_DELAY_MS = 30_000;
 
-/** Deletes this device's copies of photos that no expense and no queued command refers to. */
+/** Deletes this device's copies of photos that no expense, queued command or open form refers to. */
 export function startCleanup({ outbox, ledgers, clock }: Engine, photoFiles: PhotoFiles, photos: PhotoCache) {
+  /** Photos taken since the app started that no command has carried yet. A form may still hold them. */
+  const unsavedKeys = new Set<string | null>();
   let cancelTimer: Stop | undefined;
 
-  /** A file that cannot be deleted now is found again at the next start. */
-  function removeUnlessQueued(keys: readonly string[]): void {
-    const queuedKeys = new Set(outbox.store.getState().items.map(getReceiptKey));
-    for (const key of keys) if (!queuedKeys.has(key)) photos.remove(key).catch(() => undefined);
-  }
+  /** A file that cannot be deleted now is found again by the next eviction. */
+  const removePhoto = (key: string) => void photos.remove(key).catch(() => undefined);
 
   function evictUnusedPhotos() {
     const { all } = ledgers.store.getState();
     if (all.some(({ complete }) => !complete)) return;
-    const usedKeys = new Set(all.flatMap(({ expenses }) => expenses.map(({ receiptKey }) => receiptKey)));
-    removeUnlessQueued(photoFiles.listKeys().filter((key) => !isLocalKey(key) && !usedKeys.has(key)));
+    const usedKeys = new Set([
+      ...unsavedKeys,
+      ...outbox.store.getState().items.map(getReceiptKey),
+      ...all.flatMap(({ expenses }) => expenses.map(({ receiptKey }) => receiptKey)),
+    ]);
+    for (const key of photoFiles.listKeys()) if (!usedKeys.has(key)) removePhoto(key);
   }
 
   function scheduleEviction() {
@@ -30,16 +32,23 @@ export function startCleanup({ outbox, ledgers, clock }: Engine, photoFiles: Pho
     cancelTimer = clock.after(EVICTION_DELAY_MS, evictUnusedPhotos);
   }
 
-  // No form is open at start, so a local photo outside the outbox belongs to one that was never saved.
-  removeUnlessQueued(photoFiles.listKeys().filter(isLocalKey));
+  const subscriptions = [
+    ledgers.store.subscribe(scheduleEviction),
+    outbox.store.subscribe(({ items }) => {
+      for (const item of items) unsavedKeys.delete(getReceiptKey(item));
+      scheduleEviction();
+    }),
+  ];
   scheduleEviction();
-  const unsubscribe = ledgers.store.subscribe(scheduleEviction);
 
   return {
-    /** Deletes a photo that a form dropped before it was saved. */
-    discardUnsavedPhoto: (key: string): void => removeUnlessQueued([key].filter(isLocalKey)),
+    keepUnsavedPhoto: (key: string): void => void unsavedKeys.add(key),
+    /** Deletes a photo that a form dropped. Does nothing if the photo was saved with an expense. */
+    discardUnsavedPhoto(key: string): void {
+      if (unsavedKeys.delete(key)) removePhoto(key);
+    },
     stop() {
-      unsubscribe();
+      subscriptions.forEach((unsubscribe) => unsubscribe());
       cancelTimer?.();
     },
   };

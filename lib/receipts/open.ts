@@ -29,6 +29,7 @@ export async function openReceipts({ engine, services, cipher, onClose, onWipe }
     /** Stores `jpeg` encrypted and resolves to its local key. It is uploaded once a command carries that key. */
     async addPhoto(jpeg: Uint8Array): Promise<string> {
       const localKey = createLocalKey(engine.newId());
+      cleanup.keepUnsavedPhoto(localKey);
       await photos.save(localKey, jpeg);
       return localKey;
     },

@@ -76,9 +76,10 @@ test('the photo of a form that is still open is not evicted', async () => {
   expect(await loadContent(localKey)).toBe('photo');
 });
 
-test('the photo of a form that was never saved is deleted at the next start', async () => {
+test('the photo of a form that was never saved is evicted after the next start', async () => {
   await phone.receipts.addPhoto(Buffer.from('photo'));
   await phone.restart();
+  await phone.advanceSeconds(EVICTION_SECONDS);
   expect(phone.files.documents.size).toBe(0);
 });
 

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { refuse } from '@/core/refusal';
 import { Work } from '../db/transact';
 import type { Server } from '../feature';
-import type { MediaAdmin } from './mediaAdmin';
+import type { MediaAdmin, MediaFile } from './mediaAdmin';
 
 /**
  * - `unattached`: uploaded, and no expense refers to it yet.
@@ -27,9 +27,20 @@ export interface ReceiptRecord {
 }
 
 /** A key may contain characters that a document id cannot, so the id is its hash. */
-export const getReceiptId = (key: string): string => createHash('sha256').update(key).digest('hex');
+const getReceiptId = (key: string): string => createHash('sha256').update(key).digest('hex');
 
 export const getReceiptPath = (key: string): string => `receipts/${getReceiptId(key)}`;
+
+export const createReceiptRecord = ({ key, uploaderId, uploadedAt }: MediaFile): ReceiptRecord => ({
+  id: getReceiptId(key),
+  key,
+  userId: uploaderId,
+  uploadedAt,
+  status: 'unattached',
+  groupId: null,
+  expenseId: null,
+  deletionJobId: null,
+});
 
 export const findReceipts = ({ db }: Server, field: 'userId' | 'groupId', value: string) =>
   new Work(db).query<ReceiptRecord>({ collection: 'receipts', where: [[field, '==', value]] });

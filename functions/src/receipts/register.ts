@@ -7,7 +7,7 @@ import { transact } from '../db/transact';
 import { serve } from '../feature';
 import { jobKind } from '../jobs/jobs';
 import { saveReceipt } from './lifecycle';
-import { findReceipts, getReceiptId, getReceiptPath, requireMedia } from './record';
+import { createReceiptRecord, findReceipts, getReceiptPath, requireMedia } from './record';
 
 /** An older file is refused and the client uploads it again, so registration never races the orphan job. */
 const REGISTRATION_WINDOW_MS = 60 * 60 * 1000;
@@ -43,16 +43,7 @@ export const serveRegistration = serve(registerReceipt, async (server, { userId 
     // Orders this transaction with account deletion, which must find every record.
     await work.guard(`users/${userId}`);
     const scope = { server, work };
-    saveReceipt(scope, {
-      id: getReceiptId(key),
-      key,
-      userId,
-      uploadedAt: file.uploadedAt,
-      status: 'unattached',
-      groupId: null,
-      expenseId: null,
-      deletionJobId: null,
-    });
+    saveReceipt(scope, createReceiptRecord(file));
     if (!work.peek(jobPath)) deleteOrphansJob.schedule(scope, userId, { userId }, server.now() + DAY_MS);
   });
   return null;
