@@ -3,7 +3,8 @@ import type { People } from '@/components/common/usePeople';
 import type { Tone } from '@/components/ui/tones';
 import type { Format } from '@/components/ui/useFormat';
 import { daysBetween, type Day } from '@/core/days/day';
-import type { Subscription } from '@/core/model/subscription';
+import type { Rate, Subscription } from '@/core/model/subscription';
+import { getYearlyDifference } from '@/core/subscriptions/prices';
 import { getStatus } from '@/core/subscriptions/state';
 
 const DUE_SOON_DAYS = 3;
@@ -30,10 +31,26 @@ export const describePayer = ({ payerParticipantId }: Subscription, people: Peop
     ? t('subscriptions.card.youPay')
     : t('subscriptions.card.personPays', { name: people.name(payerParticipantId) });
 
-export const getPriceTrend = (differenceMinor: number) =>
-  differenceMinor > 0
-    ? ({ tone: 'warn', icon: 'trending-up' } as const)
-    : ({ tone: 'good', icon: 'trending-down' } as const);
+/** Returns the tone, icon and formatted amounts of a price change. The amounts name their cycles if those differ. */
+export function describePriceChange(
+  previous: Rate,
+  latest: Rate,
+  currency: string,
+  format: Format,
+  t: TFunction,
+) {
+  function formatRate({ amountMinor, cycle }: Rate): string {
+    const amount = format.money(amountMinor, currency);
+    return previous.cycle === latest.cycle ? amount : t(`subscriptions.rate.${cycle}`, { amount });
+  }
+  const isIncrease = getYearlyDifference(previous, latest) > 0;
+  return {
+    tone: isIncrease ? 'warn' : 'good',
+    icon: isIncrease ? 'trending-up' : 'trending-down',
+    oldAmount: formatRate(previous),
+    newAmount: formatRate(latest),
+  } as const;
+}
 
 /** `shareMinor` is undefined for a reader who does not take part. */
 export const describeShare = (

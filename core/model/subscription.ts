@@ -17,10 +17,12 @@ export const subscriptionFieldsSchema = z.strictObject({
 });
 export type SubscriptionFields = z.infer<typeof subscriptionFieldsSchema>;
 
-export interface Price {
+/** An amount per cycle. */
+export type Rate = Pick<SubscriptionFields, 'amountMinor' | 'cycle'>;
+
+export interface Price extends Rate {
   /** The first due day at this price. */
   from: Day;
-  amountMinor: number;
 }
 
 export type ScheduleFields = Pick<SubscriptionFields, 'startDate' | 'cycle' | 'endDate'>;

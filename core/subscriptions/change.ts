@@ -4,9 +4,10 @@ import { deleteExpense, editExpense } from '@/core/expenses/commands';
 import type { Draft } from '@/core/ledger/draft';
 import { expenseFieldsSchema, fieldsOf, type ExpenseFields } from '@/core/model/expense';
 import { isLive } from '@/core/model/rows';
-import type { Price, Subscription } from '@/core/model/subscription';
+import type { Subscription } from '@/core/model/subscription';
 import { refuse } from '@/core/refusal';
 import { billCycles, buildCycleExpense, getBilledExpenseId, hasBillablePeople } from './billing';
+import { buildPriceHistory } from './prices';
 import { advanceBilling, getCheckpoint, listUnbilledDays } from './state';
 
 /** The device supplies a command's timestamp, so the server bounds how far back it can take effect. */
@@ -72,11 +73,4 @@ function reviseInterimExpenses(
     }
   }
   return retractedDays;
-}
-
-/** Keeps the prices that were billed. A price that was not billed yet is replaced, and follows `nextDue`. */
-function buildPriceHistory(before: Subscription, after: Subscription): Price[] {
-  const billedPrices = before.prices.filter(({ from }) => from < before.nextDue);
-  if (billedPrices.at(-1)?.amountMinor === after.amountMinor) return billedPrices;
-  return [...billedPrices, { from: after.nextDue, amountMinor: after.amountMinor }];
 }

@@ -15,6 +15,7 @@ import { refuse } from '@/core/refusal';
 import { dropSuggestionsOf, listSuggestions } from '@/core/suggestions/cleanup';
 import { billSubscription, hasBillablePeople } from './billing';
 import { changeSubscription, getCommandDay } from './change';
+import { getNextPrice } from './prices';
 import {
   applySchedule,
   getCheckpoint,
@@ -67,7 +68,7 @@ export const subscriptionCommands = [
     const commandDay = getCommandDay(draft);
     const fields = validateFields(draft, command.fields, commandDay);
     const started = startBilling(fields, commandDay, backfill);
-    const prices = [{ from: started.nextDue, amountMinor: fields.amountMinor }];
+    const prices = [getNextPrice(started)];
     draft.requirePlan('subscriptions');
     draft.create('subscriptions', subscriptionId, {
       ...started,

@@ -125,7 +125,6 @@ export const subscriptions = {
     paysBill: 'Pays the bill',
     youPayBill: 'You pay the bill',
     noShare: 'no share',
-    perYear: '{{amount}} a year',
     history: 'Billed so far',
     noHistory: 'Nothing billed yet',
     noHistoryHint: 'Each cycle becomes an expense on its due date.',
@@ -133,6 +132,11 @@ export const subscriptions = {
     manage: 'Manage',
     managedBy: 'Managed by {{name}}',
     managedByHint: 'Only its owner can change a subscription.',
+  },
+  rate: {
+    weekly: '{{amount}} a week',
+    monthly: '{{amount}} a month',
+    yearly: '{{amount}} a year',
   },
   prices: {
     title: 'Price history',
@@ -186,7 +190,7 @@ export const subscriptions = {
     pausedNeverBilled: 'Cycles that fall in the pause are never billed.',
     noneOnDay: 'No expense is added on {{day}}.',
     noneEver: 'No more expenses are added for it.',
-    permanent: 'It goes for the whole group, with its price history. This can’t be undone.',
+    permanent: 'It is removed for everyone, with its price history. This can’t be undone.',
     nextBill: 'The next bill is {{amount}} on {{day}}.',
     lastBill: 'It is the last bill before the end date.',
     pastStay: 'Past expenses and balances stay as they are.',

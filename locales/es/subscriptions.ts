@@ -127,7 +127,6 @@ export const subscriptions: Texts['subscriptions'] = {
     paysBill: 'Adelanta el total',
     youPayBill: 'Adelantas el total',
     noShare: 'sin parte',
-    perYear: '{{amount}} al año',
     history: 'Cobrado hasta hoy',
     noHistory: 'Aún no hay cobros',
     noHistoryHint: 'Cada ciclo se convierte en un gasto en su fecha.',
@@ -135,6 +134,11 @@ export const subscriptions: Texts['subscriptions'] = {
     manage: 'Gestionar',
     managedBy: 'La gestiona {{name}}',
     managedByHint: 'Solo quien gestiona una suscripción puede cambiarla.',
+  },
+  rate: {
+    weekly: '{{amount}} a la semana',
+    monthly: '{{amount}} al mes',
+    yearly: '{{amount}} al año',
   },
   prices: {
     title: 'Historial de precios',

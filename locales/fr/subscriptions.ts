@@ -127,7 +127,6 @@ export const subscriptions: Texts['subscriptions'] = {
     paysBill: 'Avance le total',
     youPayBill: 'Vous avancez le total',
     noShare: 'aucune part',
-    perYear: '{{amount}} par an',
     history: 'Déjà facturé',
     noHistory: 'Rien de facturé pour l’instant',
     noHistoryHint: 'Chaque cycle devient une dépense à son échéance.',
@@ -135,6 +134,11 @@ export const subscriptions: Texts['subscriptions'] = {
     manage: 'Gérer',
     managedBy: 'Géré par {{name}}',
     managedByHint: 'Seule la personne qui gère un abonnement peut le modifier.',
+  },
+  rate: {
+    weekly: '{{amount}} par semaine',
+    monthly: '{{amount}} par mois',
+    yearly: '{{amount}} par an',
   },
   prices: {
     title: 'Historique des prix',

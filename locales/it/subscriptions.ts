@@ -127,7 +127,6 @@ export const subscriptions: Texts['subscriptions'] = {
     paysBill: 'Anticipa il totale',
     youPayBill: 'Anticipi il totale',
     noShare: 'nessuna quota',
-    perYear: '{{amount}} all’anno',
     history: 'Addebitato finora',
     noHistory: 'Ancora nessun addebito',
     noHistoryHint: 'Ogni ciclo diventa una spesa alla sua scadenza.',
@@ -136,9 +135,14 @@ export const subscriptions: Texts['subscriptions'] = {
     managedBy: 'Gestito da {{name}}',
     managedByHint: 'Solo chi gestisce un abbonamento può modificarlo.',
   },
+  rate: {
+    weekly: '{{amount}} a settimana',
+    monthly: '{{amount}} al mese',
+    yearly: '{{amount}} all’anno',
+  },
   prices: {
     title: 'Storico dei prezzi',
-    from: '{{day}}',
+    from: 'Decorrenza: {{day}}',
     changed: 'Nuovo prezzo: {{newAmount}} (prima {{oldAmount}})',
     appliesFrom: 'Primo addebito al nuovo prezzo: {{day}}.',
     yourShareFrom: 'La tua quota è {{amount}}. Primo addebito: {{day}}.',

@@ -1,3 +1,4 @@
+import { getLatestPriceChange, getYearlyDifference } from '@/core/subscriptions/prices';
 import { createSubscriptionWorld } from '../support/subscriptionWorld';
 
 let world, anna, ben, group, subscriptions, listExpenses, listBilledDays, runBillingOn, sendAction;
@@ -48,8 +49,8 @@ describe('edit', () => {
     await subscriptions.edit(anna, id, { amountMinor: 18_000 });
     await subscriptions.edit(anna, id, { amountMinor: 1800 });
     expect((await subscriptions.read(id)).prices).toEqual([
-      { from: '2030-01-10', amountMinor: 1500 },
-      { from: '2030-02-10', amountMinor: 1800 },
+      { from: '2030-01-10', amountMinor: 1500, cycle: 'monthly' },
+      { from: '2030-02-10', amountMinor: 1800, cycle: 'monthly' },
     ]);
   });
 
@@ -62,6 +63,13 @@ describe('edit', () => {
     await subscriptions.edit(anna, id, patch);
     await runBillingOn(expectedNextDue);
     expect(await listBilledDays()).toEqual(['2030-01-10', expectedNextDue]);
+  });
+
+  test('a price change across cycles is compared by yearly cost', async () => {
+    const { id } = await subscriptions.add(anna);
+    await subscriptions.edit(anna, id, { cycle: 'yearly', amountMinor: 15_000 });
+    const { previous, latest } = getLatestPriceChange(await subscriptions.read(id));
+    expect(getYearlyDifference(previous, latest)).toBe(-3000);
   });
 
   test('changing the cycle and changing it back restores nextDue', async () => {

@@ -85,11 +85,15 @@ describe('calendar', () => {
   });
 });
 
-test.each([
-  [TODAY, { from: '2030-02-05', oldMinor: 1200, newMinor: 1500 }],
-  ['2030-02-20', undefined],
-])('on %s the announced price change is %j', (day, expected) => {
-  expect(getAnnouncedPriceChange(findSubscription('Netflix'), day)).toEqual(expected);
+test('an upcoming price change is announced with the old and new amounts', () => {
+  expect(getAnnouncedPriceChange(findSubscription('Netflix'), TODAY)).toMatchObject({
+    previous: { amountMinor: 1200 },
+    latest: { amountMinor: 1500, from: '2030-02-05' },
+  });
+});
+
+test('a price change is no longer announced 15 days after it applies', () => {
+  expect(getAnnouncedPriceChange(findSubscription('Netflix'), '2030-02-20')).toBeUndefined();
 });
 
 describe('form', () => {

@@ -8,7 +8,7 @@ import type { Bill } from '@/core/subscriptions/bills';
 import { getServiceStyle } from '@/core/subscriptions/catalogue';
 import { describeBillDay } from '../labels';
 
-const MAX_DOT_COUNT = 4;
+const MAX_DOT_COUNT = 3;
 
 interface Props {
   day: Day;
@@ -21,30 +21,35 @@ interface Props {
 export function DayCell({ day, bills, isSelected, onPress }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const isToday = day === format.today;
+
+  function getCellStyle() {
+    if (isSelected) return { background: 'bg-fill', ink: 'white' } as const;
+    if (day === format.today) return { background: 'bg-accent-tint', ink: 'accent' } as const;
+    return { background: bills.length > 0 ? 'bg-inset' : '', ink: 'ink' } as const;
+  }
+
+  const { background, ink } = getCellStyle();
   return (
     <Touch
       role="radio"
       aria-checked={isSelected}
       aria-label={describeBillDay(day, bills.length, format, t)}
       onPress={onPress}
-      className="min-h-12 items-center gap-0.5 pt-0.5"
+      className="p-0.5"
     >
-      <View
-        className={`min-h-8.5 min-w-8.5 items-center justify-center rounded-field ${isSelected ? 'bg-fill' : isToday ? 'bg-accent-tint' : ''}`}
-      >
-        <Text variant="row" ink={isSelected ? 'white' : isToday ? 'accent' : 'ink'} numeric>
+      <View className={`min-h-10.5 items-center justify-center rounded-field pt-1 ${background}`}>
+        <Text variant="row" ink={ink} numeric>
           {dayOfMonth(day)}
         </Text>
-      </View>
-      <View className="flex-row gap-0.5">
-        {bills.slice(0, MAX_DOT_COUNT).map(({ expenseId, name }) => (
-          <View
-            key={expenseId}
-            className="size-1.75 rounded-full"
-            style={{ backgroundColor: getServiceStyle(name).colour }}
-          />
-        ))}
+        <View className="h-2.5 flex-row gap-0.5 pt-px">
+          {bills.slice(0, MAX_DOT_COUNT).map(({ expenseId, name }) => (
+            <View
+              key={expenseId}
+              className={`size-2 rounded-full ${isSelected ? 'border border-white' : ''}`}
+              style={{ backgroundColor: getServiceStyle(name).colour }}
+            />
+          ))}
+        </View>
       </View>
     </Touch>
   );

@@ -6,9 +6,9 @@ import { Section } from '@/components/ui/Section';
 import { useFormat } from '@/components/ui/useFormat';
 import type { Price } from '@/core/model/subscription';
 import { getCycleShare } from '@/core/subscriptions/costs';
-import { getAnnouncedPriceChange } from '@/core/subscriptions/prices';
+import { getAnnouncedPriceChange, getYearlyDifference } from '@/core/subscriptions/prices';
 import type { SubscriptionProps } from '../createSubscriptionRoute';
-import { getPriceTrend } from '../labels';
+import { describePriceChange } from '../labels';
 import { PagedCard } from '../PagedCard';
 
 /** Announces an upcoming or recent price change, with the reader's new share if they take part. */
@@ -18,15 +18,21 @@ export function PriceNotice({ ledger: { group, me }, subscription }: Subscriptio
   const change = getAnnouncedPriceChange(subscription, format.today);
   if (!change) return null;
 
-  const day = format.day(change.from);
+  const { previous, latest } = change;
+  const { tone, icon, oldAmount, newAmount } = describePriceChange(
+    previous,
+    latest,
+    group.currency,
+    format,
+    t,
+  );
+  const day = format.day(latest.from);
   const shareMinor = getCycleShare(group, subscription, me.id);
   return (
     <Notice
-      {...getPriceTrend(change.newMinor - change.oldMinor)}
-      title={t('subscriptions.prices.changed', {
-        oldAmount: format.money(change.oldMinor, group.currency),
-        newAmount: format.money(change.newMinor, group.currency),
-      })}
+      tone={tone}
+      icon={icon}
+      title={t('subscriptions.prices.changed', { oldAmount, newAmount })}
       text={
         shareMinor === undefined
           ? t('subscriptions.prices.appliesFrom', { day })
@@ -68,17 +74,17 @@ function PriceRow({
 }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const differenceMinor = previous && price.amountMinor - previous.amountMinor;
-  const { icon, tone } = differenceMinor
-    ? getPriceTrend(differenceMinor)
-    : ({ icon: 'pricetag-outline', tone: 'muted' } as const);
+  const change = previous && describePriceChange(previous, price, currency, format, t);
+  const yearlyDifference = previous && format.signed(getYearlyDifference(previous, price), currency);
   return (
     <Row
       testID="price-row"
-      leading={<IconTile name={icon} tone={tone} size={32} />}
-      title={t('subscriptions.prices.from', { day: format.day(price.from, 'medium') })}
-      value={format.money(price.amountMinor, currency)}
-      status={differenceMinor ? format.signed(differenceMinor, currency) : undefined}
+      leading={
+        <IconTile name={change?.icon ?? 'pricetag-outline'} tone={change?.tone ?? 'muted'} size={32} />
+      }
+      title={t(`subscriptions.rate.${price.cycle}`, { amount: format.money(price.amountMinor, currency) })}
+      subtitle={t('subscriptions.prices.from', { day: format.day(price.from, 'medium') })}
+      status={yearlyDifference && t('subscriptions.rate.yearly', { amount: yearlyDifference })}
     />
   );
 }

@@ -30,7 +30,7 @@ export function ShareList({ ledger, subscription }: SubscriptionProps) {
     const yearlyAmount = format.money(getYearlyCost(shareMinor, cycle), currency);
     return {
       value: format.money(shareMinor, currency),
-      status: cycle === 'yearly' ? undefined : t('subscriptions.detail.perYear', { amount: yearlyAmount }),
+      status: cycle === 'yearly' ? undefined : t('subscriptions.rate.yearly', { amount: yearlyAmount }),
     };
   }
 

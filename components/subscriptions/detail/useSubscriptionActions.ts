@@ -79,11 +79,11 @@ export function useSubscriptionActions({ ledger, subscription }: SubscriptionPro
     },
     cancelAction: () => setRequestedAction(null),
     async confirmAction(action: ActionName) {
-      const result = await session.dispatch(buildCommand(action));
       setRequestedAction(null);
-      if (!handleOutcome(result)) return;
-      showToast({ text: t(`subscriptions.actions.${action}.done`) });
+      // Navigating first prevents the route from rendering its not-found state for the deleted row.
       if (action === 'delete') goBack();
+      if (handleOutcome(await session.dispatch(buildCommand(action))))
+        showToast({ text: t(`subscriptions.actions.${action}.done`) });
     },
     async undoSkip(day: Day) {
       handleOutcome(await session.dispatch({ type: 'subscription.unskip', ...target, day }));

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
 import { useLeaveGuard } from '@/components/common/useLeaveGuard';
@@ -42,6 +42,10 @@ export function DetailsStep({ ledger, form }: { ledger: Ledger; form: Subscripti
   const amountMinor = amount.ok ? amount.value : undefined;
   const preview = errors.startDate || errors.endDate ? undefined : previewSchedule(values, context);
 
+  useEffect(() => {
+    if (form.hasConflict) scrollView.current?.scrollTo({ y: 0 });
+  }, [form.hasConflict]);
+
   function scrollToError({ name, payer, startDate, endDate, participants }: FormErrors) {
     if (name || payer || startDate || endDate) scrollView.current?.scrollTo({ y: 0 });
     else if (participants) scrollView.current?.scrollTo({ y: participantsOffset.current });
@@ -50,9 +54,7 @@ export function DetailsStep({ ledger, form }: { ledger: Ledger; form: Subscripti
   async function handleSavePress() {
     setHasSubmitted(true);
     if (!validation.ok) return scrollToError(validation.error);
-    const result = await form.saveSubscription(validation.value);
-    if (!result.ok && result.error.code === 'conflict') return scrollView.current?.scrollTo({ y: 0 });
-    if (!handleOutcome(result)) return;
+    if (!handleOutcome(await form.saveSubscription(validation.value))) return;
     showToast({ text: t('subscriptions.form.saved') });
     leaveGuard.leave();
   }

@@ -3,9 +3,10 @@ import { Notice } from '@/components/ui/Notice';
 import { useFormat } from '@/components/ui/useFormat';
 import type { BillingState } from '@/core/model/subscription';
 import type { FormContext } from '@/core/subscriptions/form';
+import { isSameRate } from '@/core/subscriptions/prices';
 import { getStatus, isSameSchedule } from '@/core/subscriptions/state';
 import { DueDays } from '../DueDays';
-import { getPriceTrend } from '../labels';
+import { describePriceChange } from '../labels';
 
 interface Props {
   context: FormContext;
@@ -23,14 +24,21 @@ export function ScheduleSummary({ context: { group, today, current }, state, amo
 
   const day = format.day(state.nextDue);
   const hasHistory = current !== undefined && current.billableFrom !== null;
+  const rate = amountMinor === undefined ? undefined : { amountMinor, cycle: state.cycle };
+  const priceChange =
+    hasHistory &&
+    rate &&
+    !isSameRate(current, rate) &&
+    describePriceChange(current, rate, group.currency, format, t);
   return (
     <>
-      {hasHistory && amountMinor !== undefined && amountMinor !== current.amountMinor && (
+      {priceChange && (
         <Notice
-          {...getPriceTrend(amountMinor - current.amountMinor)}
+          tone={priceChange.tone}
+          icon={priceChange.icon}
           text={t('subscriptions.form.priceNote', {
-            oldAmount: format.money(current.amountMinor, group.currency),
-            newAmount: format.money(amountMinor, group.currency),
+            oldAmount: priceChange.oldAmount,
+            newAmount: priceChange.newAmount,
             day,
           })}
         />

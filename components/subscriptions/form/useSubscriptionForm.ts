@@ -1,5 +1,5 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useCallback, useState } from 'react';
+import { useRefusedItem } from '@/components/common/useRefusedItem';
 import { useFormat } from '@/components/ui/useFormat';
 import { isGroupCommand } from '@/core/ledger/commands';
 import type { Subscription, SubscriptionFields } from '@/core/model/subscription';
@@ -25,49 +25,48 @@ interface FormState {
   conflictingValues: FormValues | null;
 }
 
-/** Returns the refused add or edit command with outbox id `itemId`, or undefined. */
-function findRefusedCommand(items: readonly OutboxItem[], itemId: string | undefined) {
-  const item = items.find(({ id }) => id === itemId);
-  if (!item?.refusal || !isGroupCommand(item.command)) return undefined;
+/** Returns the add or edit command of `item`, or undefined if it holds another command. */
+function getFormCommand(item: OutboxItem | undefined) {
+  if (!item || !isGroupCommand(item.command)) return undefined;
   const { command } = item;
-  if (command.type !== 'subscription.add' && command.type !== 'subscription.edit') return undefined;
-  return { itemId: item.id, command };
+  return command.type === 'subscription.add' || command.type === 'subscription.edit' ? command : undefined;
 }
-
-const createFormState = (values: FormValues, baseUpdatedAt: number | undefined): FormState => ({
-  values,
-  initialValues: values,
-  baseUpdatedAt,
-  conflictingValues: null,
-});
 
 /** Holds the state of the add form, or of the edit form for `current`, and dispatches its command. */
 export function useSubscriptionForm({ group, me }: Ledger, current: Subscription | undefined) {
   const session = useSession();
   const { locale } = useFormat();
   const today = useBillingDay(group);
-  const { fix } = useLocalSearchParams<{ fix?: string }>();
-  const [refused] = useState(() => findRefusedCommand(session.outbox.store.getState().items, fix));
+  const refusedItem = useRefusedItem();
+  const refusedCommand = getFormCommand(refusedItem);
+  const [isSaving, setSaving] = useState(false);
 
-  const createLatestState = () =>
-    createFormState(
-      current ? toFormValues(group, current, locale) : createFormValues(group, me.id, today),
-      current?.updatedAt,
-    );
+  function createLatestState(): FormState {
+    const values = current ? toFormValues(group, current, locale) : createFormValues(group, me.id, today);
+    return { values, initialValues: values, baseUpdatedAt: current?.updatedAt, conflictingValues: null };
+  }
 
   const [state, setState] = useState<FormState>(() => {
-    if (!refused) return createLatestState();
-    const { command } = refused;
-    const queuedValues = { ...toFormValues(group, command.fields, locale), backfill: command.backfill };
-    const isStale = command.type === 'subscription.edit' && command.baseUpdatedAt !== current?.updatedAt;
-    return isStale
-      ? { ...createLatestState(), conflictingValues: queuedValues }
-      : createFormState(queuedValues, current?.updatedAt);
+    if (!refusedCommand) return createLatestState();
+    const values = {
+      ...toFormValues(group, refusedCommand.fields, locale),
+      backfill: refusedCommand.backfill,
+    };
+    const baseUpdatedAt = 'baseUpdatedAt' in refusedCommand ? refusedCommand.baseUpdatedAt : undefined;
+    return { values, initialValues: values, baseUpdatedAt, conflictingValues: null };
   });
 
   // A participant can leave the group while the form is open.
   const values = { ...state.values, participantIds: filterActiveIds(group, state.values.participantIds) };
   const context: FormContext = { group, today, current };
+
+  const hasEdits = JSON.stringify(values) !== JSON.stringify(state.initialValues);
+
+  // A newer version can arrive at any time. The form reloads it and retains the user's input.
+  if (!isSaving && state.baseUpdatedAt !== current?.updatedAt) {
+    const unsavedValues = hasEdits ? values : (state.conflictingValues ?? (refusedCommand ? values : null));
+    setState({ ...createLatestState(), conflictingValues: unsavedValues });
+  }
 
   const toggleParticipant = useCallback((participantId: string) => {
     setState((previous) => {
@@ -81,16 +80,16 @@ export function useSubscriptionForm({ group, me }: Ledger, current: Subscription
 
   async function saveSubscription(input: { fields: SubscriptionFields; backfill: boolean }) {
     const { baseUpdatedAt } = state;
-    const subscriptionId = current?.id ?? refused?.command.subscriptionId ?? session.newId();
+    const subscriptionId = current?.id ?? refusedCommand?.subscriptionId ?? session.newId();
     const command = { ...input, groupId: group.id, subscriptionId };
+    setSaving(true);
     const result = await session.dispatch(
       baseUpdatedAt === undefined
         ? { type: 'subscription.add', ...command }
         : { type: 'subscription.edit', ...command, baseUpdatedAt },
-      { replaces: refused?.itemId },
+      { replaces: refusedCommand && refusedItem?.id },
     );
-    if (!result.ok && result.error.code === 'conflict')
-      setState({ ...createLatestState(), conflictingValues: values });
+    if (!result.ok) setSaving(false);
     return result;
   }
 
@@ -99,8 +98,7 @@ export function useSubscriptionForm({ group, me }: Ledger, current: Subscription
     context,
     saveSubscription,
     toggleParticipant,
-    isDirty:
-      JSON.stringify(values) !== JSON.stringify(state.initialValues) || state.conflictingValues !== null,
+    isDirty: hasEdits || state.conflictingValues !== null,
     hasConflict: state.conflictingValues !== null,
     updateValues: (patch: Partial<FormValues>) =>
       setState((previous) => ({ ...previous, values: { ...previous.values, ...patch } })),

@@ -16,7 +16,7 @@ import type { Subscription } from '@/core/model/subscription';
 import { getAnnouncedPriceChange, type PriceChange } from '@/core/subscriptions/prices';
 import { getCycleProgress } from '@/core/subscriptions/state';
 import type { Ledger } from '@/lib/sync/ledger';
-import { describePayer, describeStatus, getPriceTrend } from '../labels';
+import { describePayer, describePriceChange, describeStatus } from '../labels';
 import { openSubscription } from '../navigation';
 import { ServiceTile } from '../ServiceTile';
 
@@ -84,14 +84,14 @@ export function SubscriptionCard({ ledger, subscription }: { ledger: Ledger; sub
 function PriceBanner({ change, currency }: { change: PriceChange; currency: string }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { tone, icon } = getPriceTrend(change.newMinor - change.oldMinor);
+  const { tone, icon, oldAmount } = describePriceChange(change.previous, change.latest, currency, format, t);
   return (
     <View className={`flex-row items-center gap-2 px-3.5 py-2 ${TINT[tone]}`}>
       <Icon name={icon} size={16} ink={tone} />
       <Text variant="caption" ink={tone} className="flex-1">
         {t('subscriptions.card.priceChange', {
-          amount: format.money(change.oldMinor, currency),
-          day: format.day(change.from),
+          amount: oldAmount,
+          day: format.day(change.latest.from),
         })}
       </Text>
     </View>
