@@ -45,7 +45,7 @@ export function EntryList({ ledger, entries, emptyState, hasFloatingButton, scro
     }
     return (
       <CardSlice first={isCardBoundary(items[index - 1])} last={isCardBoundary(items[index + 1])}>
-        <EntryRow ledger={ledger} entry={item} />
+        <EntryRow isYearHidden ledger={ledger} entry={item} />
       </CardSlice>
     );
   }
@@ -59,6 +59,7 @@ export function EntryList({ ledger, entries, emptyState, hasFloatingButton, scro
       getItemType={getItemType}
       // Anchoring would keep a new first row scrolled out of view.
       maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
       ListEmptyComponent={ledger.complete ? emptyState : null}
       ListFooterComponent={ledger.complete ? null : LoadingFooter}
       {...scrollProps}

@@ -5,24 +5,27 @@ import { View } from 'react-native';
 import { PendingPill } from '@/components/common/PendingPill';
 import { usePeople, type People } from '@/components/common/usePeople';
 import { Icon, IconTile, type IconName } from '@/components/ui/Icon';
-import { Row, type RowProps } from '@/components/ui/Row';
 import { useFormat } from '@/components/ui/useFormat';
 import { isExpense, type Entry } from '@/core/model/rows';
 import type { Ledger } from '@/lib/sync/ledger';
-import { describeEntry } from './describeEntry';
+import { describeEntry, type RowTexts } from './describeEntry';
+import { EntryRowLayout } from './EntryRowLayout';
 import { ExpenseTile } from './ExpenseTile';
 import { isQuestioned, QuestionedPill } from './QuestionedPill';
 
-/** Each one that is given replaces the row's default text. */
-type TextOverrides = Pick<RowProps, 'subtitle' | 'value' | 'valueInk' | 'status'>;
+/** Each text that is given replaces the row's default. */
+interface DisplayOptions extends Omit<RowTexts, 'title'> {
+  /** For a row under a heading that already shows the year. */
+  isYearHidden?: boolean;
+}
 
-interface EntryRowProps extends TextOverrides {
+interface EntryRowProps extends DisplayOptions {
   ledger: Ledger;
   entry: Entry;
 }
 
 /** One expense or settlement, which opens its detail screen. Changes to other entries do not re-render its content. */
-export function EntryRow({ ledger, entry, ...overrides }: EntryRowProps) {
+export function EntryRow({ ledger, entry, ...options }: EntryRowProps) {
   const people = usePeople(ledger);
   return (
     <EntryRowContent
@@ -31,12 +34,12 @@ export function EntryRow({ ledger, entry, ...overrides }: EntryRowProps) {
       currency={ledger.group.currency}
       isPending={ledger.pendingIds.has(entry.id)}
       hasSuggestion={isQuestioned(ledger, entry.id)}
-      {...overrides}
+      {...options}
     />
   );
 }
 
-interface ContentProps extends TextOverrides {
+interface ContentProps extends DisplayOptions {
   entry: Entry;
   people: People;
   currency: string;
@@ -45,22 +48,21 @@ interface ContentProps extends TextOverrides {
 }
 
 const EntryRowContent = memo(function EntryRowContent(props: ContentProps) {
-  const { entry, people, currency, isPending, hasSuggestion, ...overrides } = props;
+  const { entry, people, currency, isPending, hasSuggestion, isYearHidden, ...overrides } = props;
   const { t } = useTranslation();
   const format = useFormat();
   const expense = isExpense(entry) ? entry : null;
   return (
-    <Row
-      testID="entry-row"
-      leading={expense ? <ExpenseTile expense={expense} /> : <IconTile name="swap-horizontal" tone="good" />}
+    <EntryRowLayout
+      tile={expense ? <ExpenseTile expense={expense} /> : <IconTile name="swap-horizontal" tone="good" />}
       marks={
         <>
           {!!expense?.subscriptionId && <Mark icon="repeat" label={t('expenses.marks.subscription')} />}
           {!!expense?.receiptKey && <Mark icon="attach" label={t('expenses.marks.receipt')} />}
-          {isPending ? <PendingPill /> : hasSuggestion && <QuestionedPill />}
         </>
       }
-      {...describeEntry(entry, { people, currency, format, t })}
+      pill={isPending ? <PendingPill /> : hasSuggestion && <QuestionedPill />}
+      {...describeEntry(entry, { people, currency, format, t, isYearHidden })}
       {...overrides}
       onPress={() => router.push(`/groups/${entry.groupId}/${expense ? 'expenses' : 'payments'}/${entry.id}`)}
     />

@@ -3,6 +3,7 @@ import type { People } from '@/components/common/usePeople';
 import type { RowProps } from '@/components/ui/Row';
 import type { Format } from '@/components/ui/useFormat';
 import { signOf } from '@/core/balances/nets';
+import { daysBetween } from '@/core/days/day';
 import type { Expense } from '@/core/model/expense';
 import { isExpense, type Entry } from '@/core/model/rows';
 import type { Settlement } from '@/core/model/settlement';
@@ -12,15 +13,17 @@ interface Context {
   currency: string;
   format: Format;
   t: TFunction;
+  isYearHidden?: boolean;
 }
 
-type RowTexts = Pick<RowProps, 'title' | 'subtitle' | 'value' | 'valueInk' | 'status'>;
+export type RowTexts = Pick<RowProps, 'title' | 'subtitle' | 'value' | 'valueInk' | 'status'>;
 
 /** Returns the texts of the list row for `entry`, from the reader's point of view. */
 export const describeEntry = (entry: Entry, context: Context): RowTexts =>
   isExpense(entry) ? describeExpense(entry, context) : describeSettlement(entry, context);
 
-function describeExpense(expense: Expense, { people, currency, format, t }: Context): RowTexts {
+function describeExpense(expense: Expense, context: Context): RowTexts {
+  const { people, currency, format, t } = context;
   const sign = signOf(expense);
   const myShare = expense.shares.find(({ participantId }) => people.isMe(participantId));
   const verb = expense.refund ? 'received' : 'paid';
@@ -29,7 +32,7 @@ function describeExpense(expense: Expense, { people, currency, format, t }: Cont
     title: expense.title,
     subtitle: t(`expenses.row.${verb}.${subject}`, {
       name: people.name(expense.payerParticipantId),
-      day: formatRowDay(expense, format),
+      day: formatRowDay(expense, context),
     }),
     value: format.money(sign * expense.amountMinor, currency),
     valueInk: expense.refund ? 'good' : 'ink',
@@ -39,12 +42,13 @@ function describeExpense(expense: Expense, { people, currency, format, t }: Cont
   };
 }
 
-function describeSettlement(settlement: Settlement, { people, currency, format, t }: Context): RowTexts {
+function describeSettlement(settlement: Settlement, context: Context): RowTexts {
+  const { people, currency, format, t } = context;
   const { fromParticipantId, toParticipantId } = settlement;
   const names = { from: people.name(fromParticipantId), to: people.name(toParticipantId) };
   return {
     title: t(`expenses.row.payment.${getPaymentDirection(settlement, people)}`, names),
-    subtitle: `${t(`common.method.${settlement.method}`)} · ${formatRowDay(settlement, format)}`,
+    subtitle: `${t(`common.method.${settlement.method}`)} · ${formatRowDay(settlement, context)}`,
     value: format.money(settlement.amountMinor, currency),
     valueInk: 'good',
     status: t('expenses.row.payment.status'),
@@ -57,5 +61,9 @@ function getPaymentDirection({ fromParticipantId, toParticipantId }: Settlement,
 }
 
 /** Uses no-break spaces, so that a subtitle never wraps inside the date. */
-const formatRowDay = ({ date }: Entry, format: Format): string =>
-  format.nearDay(date, { midSentence: true }).replaceAll(' ', '\u00a0');
+function formatRowDay({ date }: Entry, { format, isYearHidden }: Context): string {
+  const isNear = Math.abs(daysBetween(format.today, date)) <= 1;
+  const text =
+    isYearHidden && !isNear ? format.day(date, 'short') : format.nearDay(date, { midSentence: true });
+  return text.replaceAll(' ', '\u00a0');
+}

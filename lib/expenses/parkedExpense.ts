@@ -15,12 +15,8 @@ export interface ParkedExpense {
   baseFields?: ExpenseFields;
 }
 
-/** Returns the content of the outbox item `itemId`, or undefined unless it is parked and carries expense fields. */
-export function findParkedExpense(
-  items: readonly OutboxItem[],
-  itemId: string | undefined,
-): ParkedExpense | undefined {
-  const item = items.find(({ id }) => id === itemId);
+/** Returns the content of `item`, or undefined unless it is parked and carries expense fields. */
+export function getParkedExpense(item: OutboxItem | undefined): ParkedExpense | undefined {
   if (!item?.refusal || !item.currency || !isGroupCommand(item.command)) return undefined;
 
   const { command } = item;
@@ -39,4 +35,12 @@ function getBaseFields({ about }: OutboxItem): ExpenseFields | undefined {
   if (event?.type === 'expense.edited') return event.before;
   if (event?.type === 'suggestion.sent' && event.target.kind === 'expenses') return event.target.fields;
   return undefined;
+}
+
+/** Returns the parked fields. An edit that did not change the photo gets `currentReceiptKey` instead of its stale key. */
+export function getParkedFields(
+  { fields, baseFields }: ParkedExpense,
+  currentReceiptKey: string | null,
+): ExpenseFields {
+  return fields.receiptKey === baseFields?.receiptKey ? { ...fields, receiptKey: currentReceiptKey } : fields;
 }

@@ -6,12 +6,15 @@ import { useFormat } from '@/components/ui/useFormat';
 import type { Expense } from '@/core/model/expense';
 import type { Ledger } from '@/lib/sync/ledger';
 import { ExpenseTile } from '../ExpenseTile';
-import { isQuestioned, QuestionedPill } from '../QuestionedPill';
+
+const MAX_DISPLAY_AMOUNT_LENGTH = 10;
 
 /** The header's content: title, amount, category, date and status. */
 export function ExpenseSummary({ ledger, expense }: { ledger: Ledger; expense: Expense }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const amountText = format.money(expense.amountMinor, ledger.group.currency);
+  const amountVariant = amountText.length > MAX_DISPLAY_AMOUNT_LENGTH ? 'title' : 'display';
   return (
     <View className="gap-2">
       <View className="flex-row items-center gap-3.5">
@@ -20,17 +23,16 @@ export function ExpenseSummary({ ledger, expense }: { ledger: Ledger; expense: E
           <Text role="heading" variant="heading" ink="white">
             {expense.title}
           </Text>
-          <Text variant="display" ink="white" numeric adjustsFontSizeToFit numberOfLines={1}>
-            {format.money(expense.amountMinor, ledger.group.currency)}
+          <Text variant={amountVariant} ink="white" numeric adjustsFontSizeToFit numberOfLines={1}>
+            {amountText}
           </Text>
         </View>
       </View>
       <View className="flex-row flex-wrap items-center gap-2">
         <Text variant="caption" ink="hero-muted">
-          {`${t(`common.category.${expense.category}`)} · ${format.day(expense.date, 'full')}`}
+          {`${t(`common.category.${expense.category}`)} · ${format.day(expense.date, 'long')}`}
         </Text>
         {ledger.pendingIds.has(expense.id) && <PendingPill />}
-        {isQuestioned(ledger, expense.id) && <QuestionedPill />}
       </View>
     </View>
   );

@@ -13,7 +13,7 @@ import { useErrorText } from './useErrorText';
 
 interface Props extends FormSectionProps {
   inputRef: RefObject<TextInput | null>;
-  autoFocus: boolean;
+  isNewExpense: boolean;
   onSubmit(): void;
   onSelectCurrency(currency: string): void;
 }
@@ -28,7 +28,7 @@ export function AmountHeader(props: Props) {
   const format = useFormat();
   const getErrorText = useErrorText(props.isSubmitted);
   const lastCurrency = useMemo(() => findLastCurrency(expenses), [expenses]);
-  const shortcutCurrency = conversion ? null : lastCurrency;
+  const shortcutCurrency = props.isNewExpense && !conversion ? lastCurrency : null;
   const errorText = paid.ok ? null : getErrorText(paid.error, paidCurrency);
 
   function handlePlusPress() {
@@ -59,7 +59,7 @@ export function AmountHeader(props: Props) {
         <View className="flex-1">
           <AmountInput
             ref={inputRef}
-            autoFocus={props.autoFocus}
+            autoFocus={props.isNewExpense}
             value={amountText}
             currency={paidCurrency}
             returnKeyType="next"

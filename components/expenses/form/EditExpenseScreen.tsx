@@ -2,11 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Missing } from '@/components/common/Missing';
 import { useOutcome } from '@/components/common/useOutcome';
+import { useRefusedItem } from '@/components/common/useRefusedItem';
 import { IconButton } from '@/components/ui/IconButton';
 import { useToast } from '@/components/ui/Toast';
 import type { GroupCommand } from '@/core/ledger/commands';
 import type { Expense, ExpenseFields } from '@/core/model/expense';
-import type { ParkedExpense } from '@/lib/expenses/parkedExpense';
+import { getParkedExpense, type ParkedExpense } from '@/lib/expenses/parkedExpense';
 import { useSession } from '@/lib/session/hooks';
 import type { Ledger } from '@/lib/sync/ledger';
 import { DeleteExpenseSheet } from '../DeleteExpenseSheet';
@@ -16,12 +17,11 @@ import { ExpenseForm } from './ExpenseForm';
 import { NewExpenseScreen } from './NewExpenseScreen';
 import { ConflictNotice, DeletedNotice, SuggestionNotice } from './notices';
 import { useExpenseEdit } from './useExpenseEdit';
-import { useParkedExpense } from './useParkedExpense';
 
 /** Edits the reader's own expense, or suggests a change to someone else's. */
 export function EditExpenseScreen({ ledger }: { ledger: Ledger }) {
   const { current, lastKnown } = useRouteExpense(ledger);
-  const parked = useParkedExpense();
+  const parked = getParkedExpense(useRefusedItem());
   if (lastKnown)
     return (
       <EditExpenseForm

@@ -1,6 +1,6 @@
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView, TextInput } from 'react-native';
+import { Keyboard, type ScrollView, type TextInput } from 'react-native';
 import { ReceiptField } from '@/components/receipts/ReceiptField';
 import { ReceiptPeek } from '@/components/receipts/ReceiptPeek';
 import { Button } from '@/components/ui/Button';
@@ -59,7 +59,12 @@ export function ExpenseForm(props: Props) {
   // Pinned above Save, the remainder stays visible over the keyboard and explains a disabled button.
   const isRemainderPinned = isSplitInvalid || values.split.mode === 'amounts';
 
-  const scrollToTop = () => bodyRef.current?.scrollTo({ y: 0 });
+  const scrollToTop = () => bodyRef.current?.scrollTo({ y: 0, animated: false });
+
+  function openCurrencySheet() {
+    Keyboard.dismiss();
+    setIsPickingCurrency(true);
+  }
 
   function selectCurrency(currency: string) {
     if (currency === evaluation.paidCurrency) return;
@@ -82,6 +87,7 @@ export function ExpenseForm(props: Props) {
     // Field errors and the conflict notice are at the top.
     scrollToTop();
     if (!fields) return showErrors();
+    Keyboard.dismiss();
     const balanceWarnings = getWarnings({ before: stored, after: fields });
     if (balanceWarnings.length > 0) return setWarnings(balanceWarnings);
     await onSave(fields);
@@ -93,14 +99,13 @@ export function ExpenseForm(props: Props) {
   }
 
   const section = { ledger, form, evaluation, isSubmitted };
-  const openCurrencySheet = () => setIsPickingCurrency(true);
   return (
     <Screen>
       <Hero nav="close" title={props.title} actions={props.actions}>
         <AmountHeader
           {...section}
           inputRef={amountRef}
-          autoFocus={!stored}
+          isNewExpense={!stored}
           onSubmit={() => titleRef.current?.focus()}
           onSelectCurrency={selectCurrency}
         />
@@ -114,7 +119,10 @@ export function ExpenseForm(props: Props) {
           <ConversionCard {...section} conversion={values.conversion} onPickCurrency={openCurrencySheet} />
         )}
         <DetailsCard {...section} titleRef={titleRef} />
-        <SplitSection {...section} summary={!isRemainderPinned && <RemainderBar {...section} />} />
+        <SplitSection
+          {...section}
+          summary={!isRemainderPinned && <RemainderBar {...section} className="border-t border-line" />}
+        />
         {canAttachReceipt && (
           <ReceiptField
             groupId={group.id}

@@ -3,14 +3,20 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Missing } from '@/components/common/Missing';
 import { useOutcome } from '@/components/common/useOutcome';
-import { createBlankValues, loadCopiedValues, loadQueuedValues } from '@/core/expenses/form/values';
+import { useRefusedItem } from '@/components/common/useRefusedItem';
+import {
+  createBlankValues,
+  loadCopiedValues,
+  loadQueuedValues,
+  type FormContext,
+} from '@/core/expenses/form/values';
 import type { Expense, ExpenseFields } from '@/core/model/expense';
+import { getParkedExpense, getParkedFields } from '@/lib/expenses/parkedExpense';
 import { useSession } from '@/lib/session/hooks';
 import type { Ledger } from '@/lib/sync/ledger';
 import { ExpenseForm } from './ExpenseForm';
 import { DeletedNotice } from './notices';
 import { useExpenseForm } from './useExpenseForm';
-import { useParkedExpense } from './useParkedExpense';
 
 /** Adds an expense. The route's `copy`, `fix` or `receipt` parameter prefills it. */
 export function NewExpenseScreen({ ledger }: { ledger: Ledger }) {
@@ -33,16 +39,18 @@ function NewExpenseForm({ ledger, source, receiptKey }: Props) {
   const { t } = useTranslation();
   const session = useSession();
   const checkOutcome = useOutcome();
-  const parked = useParkedExpense();
+  const parked = getParkedExpense(useRefusedItem());
   const groupId = ledger.group.id;
   // Queued commands may refer to a parked expense, so its fix keeps the id.
   const [expenseId] = useState(() => parked?.newExpenseId ?? session.newId());
 
-  const form = useExpenseForm(ledger, (context) => {
-    if (parked) return loadQueuedValues(parked.fields, parked.currency, context);
+  function createInitialValues(context: FormContext) {
+    if (parked) return loadQueuedValues(getParkedFields(parked, null), parked.currency, context);
     if (source) return loadCopiedValues(source, context);
     return { ...createBlankValues(context, session.habits.usualSplits.getState()[groupId]), receiptKey };
-  });
+  }
+
+  const form = useExpenseForm(ledger, createInitialValues, { hasUnsavedPrefill: receiptKey !== null });
 
   async function saveExpense(fields: ExpenseFields) {
     const result = await session.dispatch(

@@ -52,7 +52,7 @@ export function RemainderBar({
   return (
     <View
       testID="remainder"
-      className={`min-h-11 flex-row items-center gap-2 px-3.5 ${TINT[tone]} ${className}`}
+      className={`min-h-11 flex-row items-center gap-2 px-3.5 ${tone === 'muted' ? 'bg-card' : TINT[tone]} ${className}`}
     >
       <Icon name={STATUS_ICONS[tone]} size={17} ink={tone} />
       <Text aria-live="polite" variant="label" ink={tone} numeric className="flex-1 py-1">

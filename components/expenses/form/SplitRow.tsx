@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Avatar } from '@/components/ui/Avatar';
+import { Avatar, type Portrayed } from '@/components/ui/Avatar';
 import { FieldError } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
 import { Tick } from '@/components/ui/Toggle';
@@ -10,6 +10,7 @@ import { PortionAmountInput, UnitsStepper, type PortionProps } from './portionIn
 
 interface Props extends PortionProps {
   isFirst: boolean;
+  hasAvatar: boolean;
   mode: SplitMode;
   inputCurrency: string;
   /** The live share in the group's currency, or null if it would repeat the input. */
@@ -20,7 +21,7 @@ interface Props extends PortionProps {
 
 /** One person in the split. Typing the total changes every `shareText`, so the row's other parts are memoised. */
 export const SplitRow = memo(function SplitRow(props: Props) {
-  const { isFirst, mode, inputCurrency, shareText, note, errorText, ...portion } = props;
+  const { isFirst, hasAvatar, mode, inputCurrency, shareText, note, errorText, ...portion } = props;
   const { participantId, people, values, onChange } = portion;
   const { isSelected } = values;
   const shareTestId = `share-${people.name(participantId)}`;
@@ -33,14 +34,21 @@ export const SplitRow = memo(function SplitRow(props: Props) {
           onPress={() => onChange([participantId], { isSelected: !isSelected })}
           className="min-h-13.5 flex-1 flex-row items-center gap-2.5 py-1"
         >
-          <TickedAvatar participantId={participantId} people={people} values={values} />
+          <TickedAvatar isSelected={isSelected} person={hasAvatar ? people.get(participantId) : null} />
           <View className="flex-1">
             <Text variant="row" numberOfLines={2}>
               {people.label(participantId)}
               {!!note && <Text variant="caption" ink="muted">{` · ${note}`}</Text>}
             </Text>
             {isSelected && mode !== 'equal' && !!shareText && (
-              <Text testID={shareTestId} variant="caption" ink="muted" numeric>
+              <Text
+                testID={shareTestId}
+                variant="caption"
+                ink="muted"
+                numeric
+                adjustsFontSizeToFit
+                numberOfLines={1}
+              >
                 {shareText}
               </Text>
             )}
@@ -64,15 +72,11 @@ export const SplitRow = memo(function SplitRow(props: Props) {
   );
 });
 
-const TickedAvatar = memo(function TickedAvatar({
-  participantId,
-  people,
-  values,
-}: Omit<PortionProps, 'onChange'>) {
+const TickedAvatar = memo(function TickedAvatar(props: { isSelected: boolean; person: Portrayed | null }) {
   return (
     <>
-      <Tick checked={values.isSelected} />
-      <Avatar person={people.get(participantId)} size={30} />
+      <Tick checked={props.isSelected} />
+      {props.person && <Avatar person={props.person} size={30} />}
     </>
   );
 });

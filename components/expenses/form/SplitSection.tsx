@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { usePeople } from '@/components/common/usePeople';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
@@ -17,6 +17,9 @@ import type { FormSectionProps } from './types';
 import { useErrorText } from './useErrorText';
 import { UsualSplitToggle } from './UsualSplitToggle';
 
+/** In a narrower window, a row with an input has no room for an avatar. */
+const MIN_WIDTH_FOR_AVATARS = 375;
+
 /** The split mode, and each person's checkbox, input and live share. */
 export function SplitSection({ summary, ...section }: FormSectionProps & { summary: ReactNode }) {
   const { ledger, form, evaluation } = section;
@@ -25,6 +28,7 @@ export function SplitSection({ summary, ...section }: FormSectionProps & { summa
   const { t } = useTranslation();
   const format = useFormat();
   const people = usePeople(ledger);
+  const { width: windowWidth } = useWindowDimensions();
   const getErrorText = useErrorText(section.isSubmitted);
 
   // An inactive person is listed only if the split already had them.
@@ -71,6 +75,7 @@ export function SplitSection({ summary, ...section }: FormSectionProps & { summa
               participantId={id}
               people={people}
               isFirst={index === 0}
+              hasAvatar={split.mode === 'equal' || windowWidth >= MIN_WIDTH_FOR_AVATARS}
               mode={split.mode}
               values={getPortionValues(split, id)}
               inputCurrency={evaluation.split.currency}

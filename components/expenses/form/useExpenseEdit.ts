@@ -1,12 +1,17 @@
 import { useState } from 'react';
 import { getChangedValues, loadQueuedValues, loadValues, type FormValues } from '@/core/expenses/form/values';
 import type { Expense, ExpenseFields } from '@/core/model/expense';
-import type { ParkedExpense } from '@/lib/expenses/parkedExpense';
+import { ownerOf } from '@/core/people/roster';
+import { getParkedFields, type ParkedExpense } from '@/lib/expenses/parkedExpense';
 import type { Ledger } from '@/lib/sync/ledger';
 import { useExpenseForm } from './useExpenseForm';
 
 /** Returns the edit that the reader has already suggested for this version of `expense`, which a new one replaces. */
-function findSuggestedFields({ suggestions, me }: Ledger, expense: Expense): ExpenseFields | undefined {
+function findSuggestedFields(
+  { group, suggestions, me }: Ledger,
+  expense: Expense,
+): ExpenseFields | undefined {
+  if (ownerOf(group, expense)?.id === me.id) return undefined;
   const proposal = suggestions.find(
     (suggestion) => suggestion.createdBy === me.id && suggestion.proposal.targetId === expense.id,
   )?.proposal;
@@ -22,7 +27,7 @@ export function useExpenseEdit(ledger: Ledger, expense: Expense, parked: ParkedE
 
   const form = useExpenseForm(ledger, (context) =>
     isParkedCurrent
-      ? loadQueuedValues(parked.fields, parked.currency, context)
+      ? loadQueuedValues(getParkedFields(parked, expense.receiptKey), parked.currency, context)
       : loadValues(findSuggestedFields(ledger, expense) ?? expense, context),
   );
 

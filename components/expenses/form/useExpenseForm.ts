@@ -12,6 +12,7 @@ export type ExpenseFormState = ReturnType<typeof useExpenseForm>;
 export function useExpenseForm(
   { group, me }: Ledger,
   createInitialValues: (context: FormContext) => FormValues,
+  { hasUnsavedPrefill = false } = {},
 ) {
   const { today, locale } = useFormat();
   const context: FormContext = { group, myId: me.id, today, locale };
@@ -19,7 +20,7 @@ export function useExpenseForm(
   const [values, setValues] = useState(initialValues);
 
   const isDirty = Object.keys(getChangedValues(initialValues, values)).length > 0;
-  const guard = useLeaveGuard(isDirty);
+  const guard = useLeaveGuard(isDirty || hasUnsavedPrefill);
 
   const patchValues = useCallback(
     (patch: Partial<FormValues>) => setValues((current) => ({ ...current, ...patch })),

@@ -35,6 +35,8 @@ export function DateRangeSheet({ onSelect, onClose }: { onSelect(range: DateRang
 
   function renderDay(day: Day) {
     const isSelected = range !== null && isInRange(day, range);
+    const isEndpoint = day === range?.start || day === range?.end;
+    const fill = isEndpoint ? 'bg-fill' : 'bg-accent-tint';
     const corners = `${day === range?.start ? 'rounded-l-field' : ''} ${day === range?.end ? 'rounded-r-field' : ''}`;
     return (
       <Touch
@@ -42,9 +44,9 @@ export function DateRangeSheet({ onSelect, onClose }: { onSelect(range: DateRang
         aria-checked={isSelected}
         aria-label={format.day(day, 'long')}
         onPress={() => setRange(selectRangeDay(range, day))}
-        className={`my-px min-h-11 items-center justify-center ${isSelected ? 'bg-fill' : ''} ${corners}`}
+        className={`my-px min-h-11 items-center justify-center ${isSelected ? fill : ''} ${corners}`}
       >
-        <Text variant={day === format.today ? 'strong' : 'body'} ink={isSelected ? 'white' : 'ink'} numeric>
+        <Text variant={day === format.today ? 'strong' : 'body'} ink={isEndpoint ? 'white' : 'ink'} numeric>
           {dayOfMonth(day)}
         </Text>
       </Touch>
