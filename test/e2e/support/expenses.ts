@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import type { World } from '@/dev/scenario/world';
 import { button, field, sheet, tab } from './phone';
 
 export interface ExpenseInput {
@@ -81,4 +82,11 @@ export async function editExpense(page: Page, title: string, input: ExpenseInput
   await button(page, 'Edit').click();
   await fillExpenseForm(page, input);
   await saveExpenseForm(page);
+}
+
+/** Creates a group of three members, in list order Anna, Ben and Chloé. */
+export async function createTrio(world: World) {
+  const [anna, ben, chloe] = await Promise.all(['Anna', 'Ben', 'Chloé'].map((name) => world.person(name)));
+  const group = await world.group(anna, { members: [ben, chloe] });
+  return { anna, ben, chloe, group, path: `/groups/${group.id}` };
 }
