@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { foldText } from '@/core/text';
 import { SearchField } from './Field';
+import { List } from './List';
 import { Row, type RowProps } from './Row';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
@@ -63,7 +63,7 @@ export function OptionSheet<T extends string>({ title, options, selected, onSele
   return (
     <Sheet tall title={title} onClose={onClose}>
       <SearchField label={t('common.search')} value={search} onChangeText={setSearch} />
-      <FlashList
+      <List
         data={options.filter((option) =>
           foldText(`${option.title} ${option.subtitle ?? ''}`).includes(wanted),
         )}
