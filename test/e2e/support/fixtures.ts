@@ -4,7 +4,7 @@ import { openWorld } from '@/dev/scenario/emulated';
 import type { Person } from '@/dev/scenario/person';
 import { SCENARIO_TIME_ZONE } from '@/dev/scenario/world';
 import { APP_URL } from './config';
-import { watchForProblems } from './network';
+import { closeFirestoreChannel, watchForProblems } from './network';
 import { go, signIn } from './phone';
 
 interface PhoneOptions extends BrowserContextOptions {
@@ -28,10 +28,10 @@ export const test = base.extend<Fixtures>({
     await world.close();
   },
 
-  open: async ({ browser: usualBrowser }, provide) => {
+  open: async ({ browser: defaultBrowser }, provide) => {
     const problems: string[] = [];
     const contexts = [];
-    await provide(async (person, { path, browser = usualBrowser, panel = false, ...options } = {}) => {
+    await provide(async (person, { path, browser = defaultBrowser, panel = false, ...options } = {}) => {
       const context = await browser.newContext({
         baseURL: APP_URL,
         viewport: { width: 390, height: 844 },
@@ -50,9 +50,10 @@ export const test = base.extend<Fixtures>({
       if (person && path) await go(page, path);
       return page;
     });
-    const found = [...problems];
+    const problemsBeforeTeardown = [...problems];
+    await Promise.all(contexts.flatMap((context) => context.pages()).map(closeFirestoreChannel));
     await Promise.all(contexts.map((context) => context.close()));
-    expect(found).toEqual([]);
+    expect(problemsBeforeTeardown).toEqual([]);
   },
 });
 
