@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { View } from 'react-native';
 import { Button, FloatingButton } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Hero } from '@/components/ui/Hero';
+import { List } from '@/components/ui/List';
 import { Body, Screen, useScrollProps } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -85,7 +85,7 @@ export function ReceiptsScreen({ ledger }: { ledger: Ledger }) {
           </EmptyState>
         </Body>
       ) : (
-        <FlashList
+        <List
           testID="receipt-grid"
           data={rows}
           renderItem={renderRow}
