@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { getBalancesPath } from '@/components/settle/routes';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import { isSettled } from '@/core/balances/nets';
@@ -26,7 +27,7 @@ export function DeleteGroupSheet({ ledger, onClose }: Props) {
         confirmLabel={t('groups.delete.seeBalances')}
         onConfirm={() => {
           onClose();
-          router.dismissTo(`/groups/${group.id}?tab=balances`);
+          router.dismissTo(getBalancesPath(group.id));
         }}
         onClose={onClose}
       />

@@ -13,9 +13,7 @@ import { useFormat } from '@/components/ui/useFormat';
 import { getBalanceStatus } from '@/core/groups/positions';
 import { activePeople, netOf } from '@/core/people/roster';
 import type { Ledger } from '@/lib/sync/ledger';
-
-/** The longest formatted amount that fits beside the avatars at display size on a 360-point screen. */
-const MAX_DISPLAY_LENGTH = 8;
+import { FittedAmount } from './FittedAmount';
 
 /** The group's name, the user's net balance and the links to search, receipts and settings. */
 export function GroupHeader({ ledger, children }: { ledger: Ledger; children: ReactNode }) {
@@ -49,15 +47,7 @@ export function GroupHeader({ ledger, children }: { ledger: Ledger; children: Re
             </Text>
             {pendingIds.has(group.id) && <PendingPill />}
           </View>
-          <Text
-            variant={amount.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
-            ink={heroBalanceInk(net)}
-            numeric
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
-            {amount}
-          </Text>
+          <FittedAmount amount={amount} preferredSize={34} ink={heroBalanceInk(net)} />
         </View>
         <Touch
           aria-label={t('common.people', { count: people.length })}

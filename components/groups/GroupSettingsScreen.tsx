@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PersonMenu } from '@/components/people/PersonMenu';
 import { PersonRow } from '@/components/people/PersonRow';
 import { CardSlice } from '@/components/ui/Card';
 import { Hero } from '@/components/ui/Hero';
+import { List } from '@/components/ui/List';
 import { Screen, useScrollProps } from '@/components/ui/Screen';
 import { listedPeople } from '@/core/people/roster';
 import type { Ledger } from '@/lib/sync/ledger';
@@ -21,7 +21,7 @@ export function GroupSettingsScreen({ ledger }: { ledger: Ledger }) {
   return (
     <Screen>
       <Hero title={t('groups.detail.settings')} />
-      <FlashList
+      <List
         {...scrollProps}
         data={people}
         keyExtractor={({ id }) => id}

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
+import { useShareText } from '@/components/balances/useShareText';
 import { GroupTile } from '@/components/common/GroupTile';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -18,7 +19,6 @@ import { useToast } from '@/components/ui/Toast';
 import { formatInviteCode } from '@/core/groups/inviteCode';
 import { isCreator } from '@/core/groups/roles';
 import type { Group } from '@/core/model/group';
-import { useServices } from '@/lib/app/hooks';
 import { useSession } from '@/lib/session/hooks';
 import type { Ledger } from '@/lib/sync/ledger';
 import { CommandSheet } from './CommandSheet';
@@ -28,9 +28,8 @@ const buildInviteLink = (group: Group) => createURL(`invite/${group.inviteCode}`
 
 export function InviteScreen({ ledger: { group, me } }: { ledger: Ledger }) {
   const { t } = useTranslation();
-  const { sharing } = useServices();
   const { dispatch } = useSession();
-  const showToast = useToast();
+  const shareText = useShareText();
   const [isRenewing, setIsRenewing] = useState(false);
   const hasCode = group.inviteCode !== '';
 
@@ -40,7 +39,7 @@ export function InviteScreen({ ledger: { group, me } }: { ledger: Ledger }) {
       link: buildInviteLink(group),
       code: formatInviteCode(group.inviteCode),
     });
-    if ((await sharing.shareText(message)) === 'copied') showToast({ text: t('common.copied') });
+    await shareText(message);
   }
 
   if (!isCreator(group, me)) return <CreatorOnlyScreen group={group} />;

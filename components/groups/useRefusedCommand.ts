@@ -1,12 +1,8 @@
-import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useRefusedItem } from '@/components/common/useRefusedItem';
 import { isGroupCommand, type GroupCommand } from '@/core/ledger/commands';
-import { useSession } from '@/lib/session/hooks';
 
-/** Returns the outbox item that the `fix` search parameter names, as it was when the screen mounted. */
+/** Returns the route's refused outbox item if it holds a group command. */
 export function useRefusedCommand(): { itemId: string; command: GroupCommand } | undefined {
-  const { fix } = useLocalSearchParams<{ fix?: string }>();
-  const { outbox } = useSession();
-  const [item] = useState(() => outbox.store.getState().items.find(({ id }) => id === fix));
+  const item = useRefusedItem();
   return item && isGroupCommand(item.command) ? { itemId: item.id, command: item.command } : undefined;
 }

@@ -1,13 +1,14 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePeople } from '@/components/common/usePeople';
+import { openSettleUp } from '@/components/settle/routes';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/components/ui/useFormat';
 import type { Transfer } from '@/core/balances/transfers';
 import type { Ledger } from '@/lib/sync/ledger';
@@ -48,26 +49,32 @@ export function DebtsCard({ ledgers }: { ledgers: readonly Ledger[] }) {
   );
 }
 
-function DebtRow({ ledger, transfer: { from, to, amountMinor } }: { ledger: Ledger; transfer: Transfer }) {
+function DebtRow({ ledger, transfer }: { ledger: Ledger; transfer: Transfer }) {
   const { t } = useTranslation();
   const format = useFormat();
   const people = usePeople(ledger);
   const { group } = ledger;
+  const { to, amountMinor } = transfer;
   const name = people.name(to);
+  // `Row` truncates its title, which would hide the amount after a long name.
   return (
-    <Row
-      leading={<Avatar person={people.get(to)} />}
-      title={t('home.debt', { name, amount: format.money(amountMinor, group.currency) })}
-      subtitle={group.name}
-      trailing={
-        <Button
-          small
-          variant="tinted"
-          label={t('home.settle')}
-          spokenLabel={t('home.settleWith', { name, group: group.name })}
-          onPress={() => router.push(`/groups/${group.id}/settle?from=${from}&to=${to}`)}
-        />
-      }
-    />
+    <View className="flex-row items-center gap-3 px-3.5 py-2.5">
+      <Avatar person={people.get(to)} />
+      <View className="flex-1">
+        <Text variant="row">
+          {t('home.debt', { name, amount: format.money(amountMinor, group.currency) })}
+        </Text>
+        <Text variant="caption" ink="muted" numberOfLines={1}>
+          {group.name}
+        </Text>
+      </View>
+      <Button
+        small
+        variant="tinted"
+        label={t('home.settle')}
+        spokenLabel={t('home.settleWith', { name, group: group.name })}
+        onPress={() => openSettleUp(group.id, transfer)}
+      />
+    </View>
   );
 }

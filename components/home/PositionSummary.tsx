@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { FittedAmount } from '@/components/groups/FittedAmount';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Donut } from '@/components/ui/Donut';
 import { Text } from '@/components/ui/Text';
@@ -11,12 +12,6 @@ import { getMonthlyTotals } from '@/core/subscriptions/costs';
 import type { Ledger } from '@/lib/sync/ledger';
 
 const DONUT_SIZE = 148;
-
-/** Returns the largest text variant in which `amount` fits inside the donut. */
-function getNetVariant(amount: string) {
-  if (amount.length <= 7) return 'title';
-  return amount.length <= 10 ? 'figure' : 'label';
-}
 
 /** The user's totals across groups, one currency at a time. Currencies are never added together. */
 export function PositionSummary({ ledgers }: { ledgers: readonly Ledger[] }) {
@@ -46,9 +41,7 @@ export function PositionSummary({ ledgers }: { ledgers: readonly Ledger[] }) {
           <Text variant="caption" ink="hero-muted" maxFontSizeMultiplier={1.3}>
             {t('home.overall')}
           </Text>
-          <Text variant={getNetVariant(netAmount)} ink="white" numeric numberOfLines={1} adjustsFontSizeToFit>
-            {netAmount}
-          </Text>
+          <FittedAmount amount={netAmount} preferredSize={22} ink="white" className="text-center" />
         </Donut>
         <View className="flex-1 gap-1.5">
           <Figure label={t('home.owedToYou')} value={format.money(owedMinor, currency)} ink="hero-good" />
@@ -85,9 +78,7 @@ function Figure({ label, value, ink }: { label: string; value: string; ink: Ink 
       <Text variant="caption" ink="hero-muted">
         {label}
       </Text>
-      <Text variant="figure" ink={ink} numeric>
-        {value}
-      </Text>
+      <FittedAmount amount={value} preferredSize={18} ink={ink} />
     </View>
   );
 }

@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePeople } from '@/components/common/usePeople';
 import { ExternalIbanSheet } from '@/components/payouts/ExternalIbanSheet';
+import { openStatement } from '@/components/settle/routes';
 import { IconTile } from '@/components/ui/Icon';
 import { Row, type RowProps } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
@@ -86,9 +86,9 @@ function ActionList({
     },
   };
 
-  function openStatement() {
+  function handleStatementPress() {
     onClose();
-    router.push(`/groups/${ledger.group.id}/people/${person.id}`);
+    openStatement(ledger.group.id, person.id);
   }
 
   return (
@@ -97,7 +97,7 @@ function ActionList({
         <Row
           leading={<IconTile name="document-text-outline" tone="blue" />}
           title={t('people.statement')}
-          onPress={openStatement}
+          onPress={handleStatementPress}
         />
         {getPersonActions(ledger, person).map((action) => (
           <Row key={action} {...rows[action]} onPress={() => onSelect(action)} />

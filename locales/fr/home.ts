@@ -9,7 +9,7 @@ export const home: Texts['home'] = {
   overall: 'Au total',
   owedToYou: 'On vous doit',
   youOwe: 'Vous devez',
-  saved: 'Économisé en partageant',
+  saved: 'Gain du partage',
   perMonth: '{{amount}} / mois',
   debt: 'Vous devez {{amount}} à {{name}}',
   settle: 'Régler',
