@@ -16,6 +16,12 @@ interface Props {
   barHeight: number;
 }
 
+/** `QRCode` draws the symbol at `size`, adds `quietZone` around it and scales the result back to `size`. */
+function getQrSizeProps({ symbolSize, quietZone }: CodeLayout) {
+  const size = symbolSize + 2 * quietZone;
+  return { size, quietZone: (quietZone * size) / symbolSize };
+}
+
 /** A barcode or QR code with its quiet zones, black on white in both themes. */
 export function CodeSymbol({ cardCode: { format, code }, layout, barHeight }: Props) {
   const { t } = useTranslation();
@@ -27,26 +33,27 @@ export function CodeSymbol({ cardCode: { format, code }, layout, barHeight }: Pr
       role="img"
       aria-label={t('wallet.display.symbol', { format: FORMAT_NAMES[format] })}
       className="bg-white"
-      style={format === 'qr' ? { padding: layout.quietZone } : { paddingHorizontal: layout.quietZone }}
     >
       {format === 'qr' ? (
         <QRCode
+          {...getQrSizeProps(layout)}
           value={code}
           ecl={QR_ERROR_CORRECTION}
-          size={layout.symbolSize}
           color={black}
           backgroundColor={white}
         />
       ) : (
-        <Barcode
-          {...UNTYPED_BARCODE_PROPS}
-          value={code}
-          format={JSBARCODE_FORMATS[format]}
-          singleBarWidth={layout.moduleSize}
-          height={barHeight}
-          lineColor={black}
-          backgroundColor={white}
-        />
+        <View style={{ paddingHorizontal: layout.quietZone }}>
+          <Barcode
+            {...UNTYPED_BARCODE_PROPS}
+            value={code}
+            format={JSBARCODE_FORMATS[format]}
+            singleBarWidth={layout.moduleSize}
+            height={barHeight}
+            lineColor={black}
+            backgroundColor={white}
+          />
+        </View>
       )}
     </View>
   );

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { LoyaltyCard } from '@/core/wallet/card';
 import { isCardCommand } from '@/core/wallet/commands';
-import { isShown, type OutboxItem } from '@/lib/outbox/item';
+import { isShown, isUnsent, type OutboxItem } from '@/lib/outbox/item';
 import type { FeatureNeeds } from '@/lib/session/feature';
 import { openSavedStore } from '@/lib/storage/savedStore';
 import type { LedgersState } from '@/lib/sync/ledgers';
@@ -20,10 +20,11 @@ interface WalletState {
 }
 
 const selectPendingItems = ({ items }: { items: readonly OutboxItem[] }) =>
-  items.filter((item) => isCardCommand(item.command) && isShown(item));
+  items.filter((item) => isCardCommand(item.command) && isUnsent(item) && isShown(item));
 
 const selectGroupIds = ({ all }: LedgersState) => new Set(all.map(({ group }) => group.id));
 
+/** Opens the wallet from the offline copy, and keeps the plan's `cards` count equal to the user's own cards. */
 export async function openWallet(dependencies: Pick<FeatureNeeds, 'engine' | 'onClose'>) {
   const { engine, onClose } = dependencies;
   const { userId, outbox, ledgers, plan, vault } = engine;

@@ -31,7 +31,7 @@ export const wallet = {
     denied:
       'Camera access is off, so type the code here. To scan, allow the camera in your phone’s settings.',
     unsupportedFormat:
-      'Quotino can’t show this kind of code. It supports QR, EAN-13, EAN-8, UPC-A, Code 128 and Code 39.',
+      'Quotino can’t show this kind of code. It supports QR, EAN-13, EAN-8, UPC-A, Code 128 and Code 39.',
     unsupportedContent: 'This code holds data that Quotino can’t reproduce exactly.',
     tooLong: 'This code is too long to show on a phone.',
     misread: 'That reading didn’t pass its check. Hold the card still and try again.',
@@ -65,7 +65,7 @@ export const wallet = {
     space: '{{format}} can’t hold spaces.',
     wrongLength: '{{format}} has {{expected}} digits, and this code has {{actual}}.',
     wrongCheckDigit:
-      'The last digit doesn’t match the others for {{format}}. Look for a typo, or choose Code 128.',
+      'The last digit doesn’t match the others for {{format}}. Look for a typo, or choose Code 128.',
     duplicate: 'You already saved this code as “{{store}}”.',
   },
   colours: {
@@ -80,7 +80,7 @@ export const wallet = {
   display: {
     symbol: 'Card code in {{format}} format',
     copy: 'Copy code',
-    hint: 'The screen stays bright and awake while this card is open.',
+    hint: 'Full brightness for the scanner',
   },
   deletion: {
     action: 'Delete card',

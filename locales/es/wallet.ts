@@ -33,7 +33,7 @@ export const wallet: Texts['wallet'] = {
     denied:
       'El acceso a la cámara está desactivado: escribe aquí el código. Para escanear, permítelo en los ajustes del teléfono.',
     unsupportedFormat:
-      'Quotino no puede mostrar este tipo de código. Admite QR, EAN-13, EAN-8, UPC-A, Code 128 y Code 39.',
+      'Quotino no puede mostrar este tipo de código. Admite QR, EAN-13, EAN-8, UPC-A, Code 128 y Code 39.',
     unsupportedContent: 'Este código contiene datos que Quotino no puede reproducir con exactitud.',
     tooLong: 'Este código es demasiado largo para la pantalla de un teléfono.',
     misread: 'La lectura no ha pasado la comprobación. Mantén quieta la tarjeta y vuelve a intentarlo.',
@@ -68,7 +68,7 @@ export const wallet: Texts['wallet'] = {
     space: '{{format}} no admite espacios.',
     wrongLength: '{{format}} tiene {{expected}} dígitos y este código tiene {{actual}}.',
     wrongCheckDigit:
-      'El último dígito no cuadra con los demás en {{format}}. Busca una errata o elige Code 128.',
+      'El último dígito no cuadra con los demás en {{format}}. Busca una errata o elige Code 128.',
     duplicate: 'Ya guardaste este código como «{{store}}».',
   },
   colours: {
@@ -83,7 +83,7 @@ export const wallet: Texts['wallet'] = {
   display: {
     symbol: 'Código de la tarjeta en formato {{format}}',
     copy: 'Copiar el código',
-    hint: 'La pantalla sigue encendida y con brillo mientras la tarjeta esté abierta.',
+    hint: 'Brillo al máximo para el lector',
   },
   deletion: {
     action: 'Eliminar tarjeta',

@@ -34,7 +34,7 @@ export const wallet: Texts['wallet'] = {
     denied:
       'L’accès à l’appareil photo est désactivé : saisissez le code ici. Pour scanner, autorisez-le dans les réglages du téléphone.',
     unsupportedFormat:
-      'Quotino ne peut pas afficher ce type de code. Il prend en charge QR, EAN-13, EAN-8, UPC-A, Code 128 et Code 39.',
+      'Quotino ne peut pas afficher ce type de code. Il prend en charge QR, EAN-13, EAN-8, UPC-A, Code 128 et Code 39.',
     unsupportedContent: 'Ce code contient des données que Quotino ne peut pas reproduire à l’identique.',
     tooLong: 'Ce code est trop long pour l’écran d’un téléphone.',
     misread: 'Cette lecture n’a pas passé le contrôle. Tenez la carte immobile et réessayez.',
@@ -69,7 +69,7 @@ export const wallet: Texts['wallet'] = {
     space: '{{format}} ne peut pas contenir d’espaces.',
     wrongLength: '{{format}} compte {{expected}} chiffres, et ce code en a {{actual}}.',
     wrongCheckDigit:
-      'Le dernier chiffre ne correspond pas aux autres pour {{format}}. Cherchez une faute de frappe ou choisissez Code 128.',
+      'Le dernier chiffre ne correspond pas aux autres pour {{format}}. Cherchez une faute de frappe ou choisissez Code 128.',
     duplicate: 'Vous avez déjà enregistré ce code sous le nom « {{store}} ».',
   },
   colours: {
@@ -84,7 +84,7 @@ export const wallet: Texts['wallet'] = {
   display: {
     symbol: 'Code de la carte au format {{format}}',
     copy: 'Copier le code',
-    hint: 'L’écran reste allumé et lumineux tant que la carte est ouverte.',
+    hint: 'Luminosité maximale pour le lecteur',
   },
   deletion: {
     action: 'Supprimer la carte',

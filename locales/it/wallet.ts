@@ -33,7 +33,7 @@ export const wallet: Texts['wallet'] = {
     denied:
       'L’accesso alla fotocamera è disattivato: digita qui il codice. Per scansionare, consentilo nelle impostazioni del telefono.',
     unsupportedFormat:
-      'Quotino non può mostrare questo tipo di codice. Supporta QR, EAN-13, EAN-8, UPC-A, Code 128 e Code 39.',
+      'Quotino non può mostrare questo tipo di codice. Supporta QR, EAN-13, EAN-8, UPC-A, Code 128 e Code 39.',
     unsupportedContent: 'Questo codice contiene dati che Quotino non può riprodurre esattamente.',
     tooLong: 'Questo codice è troppo lungo per lo schermo di un telefono.',
     misread: 'La lettura non ha superato il controllo. Tieni ferma la carta e riprova.',
@@ -68,7 +68,7 @@ export const wallet: Texts['wallet'] = {
     space: '{{format}} non può contenere spazi.',
     wrongLength: '{{format}} ha {{expected}} cifre, questo codice ne ha {{actual}}.',
     wrongCheckDigit:
-      'L’ultima cifra non torna con le altre per {{format}}. Cerca un errore di battitura o scegli Code 128.',
+      'L’ultima cifra non torna con le altre per {{format}}. Cerca un errore di battitura o scegli Code 128.',
     duplicate: 'Hai già salvato questo codice come «{{store}}».',
   },
   colours: {
@@ -83,7 +83,7 @@ export const wallet: Texts['wallet'] = {
   display: {
     symbol: 'Codice della carta in formato {{format}}',
     copy: 'Copia il codice',
-    hint: 'Lo schermo resta acceso e luminoso finché la carta è aperta.',
+    hint: 'Luminosità al massimo per il lettore',
   },
   deletion: {
     action: 'Elimina carta',

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { pickCardFields } from '@/core/wallet/card';
+import { sortByUsage } from '@/core/wallet/list';
 import { createCard, DEFAULT_CARD_FIELDS } from '@/dev/demo/cards';
 import { decryptCard } from '@/functions/src/wallet/documents';
 import { openWallet } from '@/lib/wallet/open';
@@ -121,6 +122,13 @@ function runRandomAction({ scheduler: { random }, group }, device) {
   return device.wallet.deleteCard(card.id);
 }
 
+/** Unblocks the commands that wait behind a refused one, and returns the discarded items. */
+function discardRefusedItems(device) {
+  const refusedItems = device.getOutboxItems().filter(({ refusal }) => refusal);
+  for (const { id } of refusedItems) void device.engine.outbox.discard(id);
+  return refusedItems;
+}
+
 test('three devices converge on the cards of the server under random faults', () =>
   fc.assert(
     fc.asyncProperty(SEEDS, async (seed) => {
@@ -136,12 +144,13 @@ test('three devices converge on the cards of the server under random faults', ()
         await scheduler.runNextTask();
       }
       scheduler.faultsEnabled = false;
-      await runUntilSynced();
+      do await runUntilSynced();
+      while (devices.flatMap(discardRefusedItems).length > 0);
 
       for (const device of devices) {
         const documents = await world.query(buildVisibleCardsQuery(device.engine.userId));
         const expectedCards = documents.map((document) => decryptCard(world.server, document));
-        expect(new Set(listCards(device))).toEqual(new Set(expectedCards));
+        expect(sortByUsage(listCards(device), {})).toEqual(sortByUsage(expectedCards, {}));
       }
     }),
     { numRuns: 60, endOnFailure: true },

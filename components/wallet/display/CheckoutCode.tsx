@@ -27,7 +27,6 @@ export function CheckoutCode({ cardCode, viewport }: { cardCode: CardCode; viewp
       <Text
         variant={isShort ? 'title' : 'heading'}
         ink="black"
-        numeric
         numberOfLines={3}
         maxFontSizeMultiplier={1.3}
         className={`w-full px-5 text-center ${isQr ? '' : 'pt-4'}`}

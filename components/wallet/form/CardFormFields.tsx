@@ -47,7 +47,8 @@ export function CardFormFields({ form, onScanPress }: { form: CardFormState; onS
         error={form.codeError}
         hint={form.codeHint}
         multiline={fields.code.includes('\n')}
-        autoCapitalize="none"
+        keyboardType={form.isNumericFormat ? 'number-pad' : 'numbers-and-punctuation'}
+        autoCapitalize={fields.format === 'code39' ? 'characters' : 'none'}
         autoComplete="off"
         autoCorrect={false}
         returnKeyType="done"

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { Missing } from '@/components/common/Missing';
+import { useRefusedItem } from '@/components/common/useRefusedItem';
 import { pickCardFields, suggestColour, type CardFields } from '@/core/wallet/card';
 import { isCardCommand } from '@/core/wallet/commands';
 import { suggestFormat } from '@/core/wallet/formats';
@@ -8,11 +9,9 @@ import { useLedger, useSession } from '@/lib/session/hooks';
 import { useWallet } from '@/lib/wallet/hooks';
 import { CardForm } from './CardForm';
 
-/** Returns the refused outbox item that `?fix=` names, as it was on mount. */
-function useRefusedItem(): { id: string; cardId: string; fields: CardFields } | undefined {
-  const { fix } = useLocalSearchParams<{ fix?: string }>();
-  const { outbox } = useSession();
-  const [item] = useState(() => outbox.store.getState().items.find(({ id }) => id === fix));
+/** Returns the id and payload of the refused `card.add` or `card.edit` item that `?fix=` names. */
+function useRefusedCard(): { id: string; cardId: string; fields: CardFields } | undefined {
+  const item = useRefusedItem();
   if (!item || !isCardCommand(item.command) || item.command.type === 'card.delete') return undefined;
   return { id: item.id, cardId: item.command.cardId, fields: item.command.fields };
 }
@@ -21,7 +20,7 @@ export function NewCardScreen({ initialStep }: { initialStep?: 'scan' }) {
   const { groupId } = useLocalSearchParams<{ groupId?: string }>();
   const ledger = useLedger(groupId);
   const { cards } = useWallet();
-  const refusedItem = useRefusedItem();
+  const refusedItem = useRefusedCard();
   const blankFields: CardFields = {
     storeName: '',
     code: '',
@@ -44,7 +43,7 @@ export function EditCardScreen() {
   const { cardId } = useLocalSearchParams<{ cardId: string }>();
   const { userId } = useSession();
   const { cards, isLoaded } = useWallet();
-  const refusedItem = useRefusedItem();
+  const refusedItem = useRefusedCard();
 
   // Retained once found, so that the form stays mounted if the card is deleted while it is open.
   const currentCard = cards.find(({ id, ownerId }) => id === cardId && ownerId === userId);

@@ -47,7 +47,9 @@ export function useCardForm(cardId: string, initialFields: CardFields) {
 
   const hasStoreName = fields.storeName.trim() !== '';
   const codeError = validateCode(fields);
-  const duplicates = cards.filter((card) => card.id !== cardId && isSameCode(card, fields));
+  const cardsWithCode = cards.filter((card) => isSameCode(card, fields));
+  // Two offline devices can save the same code. An unchanged code must not block editing either card.
+  const duplicates = cardsWithCode.some(({ id }) => id === cardId) ? [] : cardsWithCode;
   const ownDuplicate = duplicates.find(({ ownerId }) => ownerId === userId);
   const sharedDuplicate = duplicates.find(({ ownerId }) => ownerId !== userId);
 
@@ -64,6 +66,7 @@ export function useCardForm(cardId: string, initialFields: CardFields) {
     updateFields,
     isDirty: serialiseFields(fields) !== serialiseFields(pristineFields),
     isFormatSuggested: isFormatAutomatic && fields.code !== '',
+    isNumericFormat: !isFormatAutomatic && fields.format in GTIN_LENGTHS,
     storeNameError: isSubmitted && !hasStoreName ? t('wallet.form.storeRequired') : null,
     codeError: getVisibleCodeError(),
     codeHint: sharedDuplicate && t('wallet.form.alreadyShared', { store: sharedDuplicate.storeName }),

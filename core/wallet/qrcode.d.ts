@@ -1,6 +1,0 @@
-declare module 'qrcode' {
-  export function create(
-    text: string,
-    options: { errorCorrectionLevel: string },
-  ): { modules: { size: number } };
-}
