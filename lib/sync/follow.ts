@@ -3,6 +3,9 @@ import type { Stop } from '@/lib/clock';
 import type { Remote } from '@/lib/remote/remote';
 import { changesAfter, type Cursor } from './queries';
 
+/** Firestore reads a listener's whole result again after a long disconnection, so the live result is kept small. */
+const MAX_LIVE_ROW_COUNT = 10;
+
 export interface RowPage<K extends RowKind> {
   rows: StoredRow<K>[];
   /** A later listener can resume after this `seq` without missing a change. */
@@ -31,13 +34,14 @@ export function followRows<K extends RowKind>(
     unsubscribe = remote.listen(changesAfter(kind, groupId, cursor, pageSize), {
       next(rows) {
         const lastRow = rows.at(-1);
-        if (!lastRow || rows.length < pageSize) {
-          return onPage({ rows, throughSeq: lastRow?.seq ?? cursor[0], isLastPage: true });
+        if (!lastRow) return onPage({ rows, throughSeq: cursor[0], isLastPage: true });
+        const isLastPage = rows.length < pageSize;
+        if (!isLastPage || rows.length > MAX_LIVE_ROW_COUNT) {
+          unsubscribe();
+          listenFromCursor([lastRow.seq, lastRow.id]);
         }
-        unsubscribe();
-        listenFromCursor([lastRow.seq, lastRow.id]);
-        // One command can change many rows, so the next page may hold more rows with `lastRow.seq`.
-        onPage({ rows, throughSeq: lastRow.seq - 1, isLastPage: false });
+        // One command can change many rows, so a next page may hold more rows with `lastRow.seq`.
+        onPage({ rows, throughSeq: isLastPage ? lastRow.seq : lastRow.seq - 1, isLastPage });
       },
     });
   }

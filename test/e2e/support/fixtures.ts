@@ -4,7 +4,8 @@ import { openWorld } from '@/dev/scenario/emulated';
 import type { Person } from '@/dev/scenario/person';
 import { SCENARIO_TIME_ZONE } from '@/dev/scenario/world';
 import { APP_URL } from './config';
-import { closeFirestoreChannel, watchForProblems } from './network';
+import { trackFirestoreChannels } from './firestoreChannels';
+import { watchForProblems } from './network';
 import { go, signIn } from './phone';
 
 interface PhoneOptions extends BrowserContextOptions {
@@ -31,6 +32,7 @@ export const test = base.extend<Fixtures>({
   open: async ({ browser: defaultBrowser }, provide) => {
     const problems: string[] = [];
     const contexts = [];
+    const channelTerminators = [];
     await provide(async (person, { path, browser = defaultBrowser, panel = false, ...options } = {}) => {
       const context = await browser.newContext({
         baseURL: APP_URL,
@@ -42,6 +44,7 @@ export const test = base.extend<Fixtures>({
         ...options,
       });
       contexts.push(context);
+      channelTerminators.push(trackFirestoreChannels(context));
       watchForProblems(context, problems);
       await context.addInitScript((hidePanel) => (window.quotino = { hidePanel }), !panel);
       const page = await context.newPage();
@@ -51,8 +54,8 @@ export const test = base.extend<Fixtures>({
       return page;
     });
     const problemsBeforeTeardown = [...problems];
-    await Promise.all(contexts.flatMap((context) => context.pages()).map(closeFirestoreChannel));
     await Promise.all(contexts.map((context) => context.close()));
+    await Promise.all(channelTerminators.map((terminateChannels) => terminateChannels()));
     expect(problemsBeforeTeardown).toEqual([]);
   },
 });

@@ -25,17 +25,6 @@ export function watchForProblems(context: BrowserContext, problems: string[]) {
   });
 }
 
-/**
- * Closes the Firestore channel of `page`. The emulator keeps queueing a message per commit for every channel that
- * was not closed, which slows all later tests.
- */
-export async function closeFirestoreChannel(page: Page) {
-  await Promise.all([
-    page.waitForResponse(/TYPE=terminate/, { timeout: 500 }),
-    page.evaluate(() => window.quotino.switches.setState({ offline: true })),
-  ]).catch(() => {});
-}
-
 /** A phone keeps the app's own files with no signal, so they still load, and `page.reload()` is a restart. */
 export async function setAirplaneMode(page: Page, on: boolean) {
   const context = page.context();
