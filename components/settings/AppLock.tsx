@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useReducer, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState, Keyboard, View } from 'react-native';
+import { SheetsDeferredContext } from '@/components/ui/Sheet';
 import { usePreference, useServices } from '@/lib/app/hooks';
 import { createLockState, reduceLockState } from '@/lib/auth/appLock';
 import { LockScreen } from './LockScreen';
@@ -46,7 +47,7 @@ export function AppLock({ children }: { children: ReactNode }) {
     <>
       {/* The overlay is presented asynchronously, so the content is also transparent from the first frame. */}
       <View aria-hidden={isCovered} collapsable={false} className={`flex-1 ${isCovered ? 'opacity-0' : ''}`}>
-        {children}
+        <SheetsDeferredContext value={isCovered}>{children}</SheetsDeferredContext>
       </View>
       {isCovered && <LockScreen isLocked={isLocked} onUnlock={unlockApp} />}
     </>

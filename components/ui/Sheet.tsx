@@ -1,10 +1,13 @@
-import type { ReactNode } from 'react';
+import { createContext, use, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { Rise } from './Rise';
 import { Text } from './Text';
+
+/** While true, a newly mounted sheet is not presented. Android would stack it above the app lock's dialog. */
+export const SheetsDeferredContext = createContext(false);
 
 export interface SheetProps {
   title: string;
@@ -21,8 +24,14 @@ export interface SheetProps {
 export function Sheet({ title, onClose, bare, tall, footer, children }: SheetProps) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  const isDeferred = use(SheetsDeferredContext);
+  // A presented sheet stays presented, because hiding a Modal unmounts its content.
+  const [isPresented, setIsPresented] = useState(!isDeferred);
+  if (!isPresented && !isDeferred) setIsPresented(true);
+
   return (
     <Modal
+      visible={isPresented}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
