@@ -1,6 +1,7 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { List } from '@/components/ui/List';
 import { useScrollProps } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { chunk } from '@/core/collections';
@@ -51,7 +52,7 @@ interface Props {
 /** A virtualised two-column grid of cards under section headers. */
 export function CardGrid({ sections, emptyState, hasFloatingButton }: Props) {
   return (
-    <FlashList
+    <List
       data={sections.flatMap(buildRows)}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}

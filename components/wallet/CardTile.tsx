@@ -39,11 +39,19 @@ export const CardTile = memo(function CardTile({ card }: { card: LoyaltyCard }) 
     >
       <StoreWatermark storeName={card.storeName} />
       <View className="gap-0.5">
-        <Text variant="heading" ink="white" numberOfLines={2}>
+        {/* A single word shrinks to fit instead of breaking across lines. */}
+        <Text
+          variant="heading"
+          ink="white"
+          numberOfLines={card.storeName.includes(' ') ? 2 : 1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.75}
+          className="-mr-2"
+        >
           {card.storeName}
         </Text>
         {!!sharingLabel && (
-          <Text variant="small" ink="hero-muted" numberOfLines={2}>
+          <Text variant="small" ink="white" numberOfLines={2}>
             {sharingLabel}
           </Text>
         )}
