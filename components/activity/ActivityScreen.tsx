@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { CardSlice } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Hero } from '@/components/ui/Hero';
+import { List } from '@/components/ui/List';
 import { Screen, useScrollProps } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { SkeletonRows } from '@/components/ui/Skeleton';
@@ -86,7 +86,7 @@ export function ActivityScreen() {
       <Hero title={t('activity.title')} actions={groupFilter}>
         <TopicFilter selected={topic} onSelect={setTopic} />
       </Hero>
-      <FlashList
+      <List
         {...scrollProps}
         key={`${groupId}/${topic}`}
         data={items}

@@ -1,47 +1,81 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import type { FieldChange } from '@/core/activity/changes';
+import { Touch } from '@/components/ui/Touch';
+import { EMPTY_VALUE, type FieldChange } from '@/core/activity/changes';
 
-interface Props {
-  changes: readonly FieldChange[];
-  /** The number of changes to list. The remainder is shown as a count. */
-  limit?: number;
-}
+const PREVIEW_COUNT = 3;
+const COLLAPSED_COUNT = 10;
 
-/** The before and after value of each changed field. */
-export function ChangeList({ changes, limit = changes.length }: Props) {
+function ChangeRow({ change, maxLines }: { change: FieldChange; maxLines: number | undefined }) {
   const { t } = useTranslation();
-  if (changes.length === 0) return null;
+  const { label, before, after } = change;
   return (
-    <View className="gap-1.5 rounded-field bg-inset px-3 py-2.5">
-      {changes.slice(0, limit).map(({ label, before, after }, index) => (
-        <View
-          key={index}
-          accessible
-          role="group"
-          aria-label={t('activity.change', { label, before, after })}
-          className="flex-row flex-wrap items-center justify-between gap-x-3"
-        >
-          <Text variant="caption" ink="muted" className="shrink">
-            {label}
-          </Text>
-          <View className="shrink flex-row flex-wrap items-center gap-x-1.5">
-            <Text variant="caption" ink="muted" numeric className="shrink line-through">
+    <View
+      accessible
+      role="group"
+      aria-label={t('activity.change', { label, before, after })}
+      className="flex-row flex-wrap items-center gap-x-3"
+    >
+      <Text variant="caption" ink="muted" className="shrink">
+        {label}
+      </Text>
+      <View className="shrink grow flex-row flex-wrap items-center justify-end gap-x-1.5">
+        {before !== EMPTY_VALUE && (
+          <>
+            <Text
+              variant="caption"
+              ink="muted"
+              numeric
+              numberOfLines={maxLines}
+              className="shrink line-through"
+            >
               {before}
             </Text>
             <Icon name="arrow-forward" size={13} ink="muted" />
-            <Text variant="label" numeric className="shrink">
-              {after}
-            </Text>
-          </View>
-        </View>
-      ))}
-      {changes.length > limit && (
-        <Text variant="small" ink="muted">
-          {t('activity.moreChanges', { count: changes.length - limit })}
+          </>
+        )}
+        <Text variant="label" numeric numberOfLines={maxLines} className="shrink">
+          {after}
         </Text>
+      </View>
+    </View>
+  );
+}
+
+interface Props {
+  changes: readonly FieldChange[];
+  /** Truncates the list and renders no button, for use inside a touchable row. */
+  isPreview?: boolean;
+}
+
+/** The before and after value of each changed field. */
+export function ChangeList({ changes, isPreview }: Props) {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (changes.length === 0) return null;
+
+  const visibleChanges = isExpanded ? changes : changes.slice(0, isPreview ? PREVIEW_COUNT : COLLAPSED_COUNT);
+  const hiddenCount = changes.length - visibleChanges.length;
+  const hiddenText = t('activity.moreChanges', { count: hiddenCount });
+  return (
+    <View className="gap-1.5 rounded-field bg-inset px-3 py-2.5">
+      {visibleChanges.map((change, index) => (
+        <ChangeRow key={index} change={change} maxLines={isPreview ? 2 : undefined} />
+      ))}
+      {hiddenCount > 0 && isPreview && (
+        <Text variant="small" ink="muted">
+          {hiddenText}
+        </Text>
+      )}
+      {hiddenCount > 0 && !isPreview && (
+        <Touch className="-mb-2.5 min-h-11 justify-center" onPress={() => setIsExpanded(true)}>
+          <Text variant="label" ink="accent">
+            {hiddenText}
+          </Text>
+        </Touch>
       )}
     </View>
   );

@@ -14,11 +14,11 @@ interface Props extends FeedEntry {
   /** Where and when it happened. */
   caption: string;
   isUnread?: boolean;
-  changeLimit?: number;
+  isPreview?: boolean;
 }
 
 /** Who did what, with the before and after values of an edit. */
-export function EntrySummary({ activity, ledger, isPending, caption, isUnread, changeLimit }: Props) {
+export function EntrySummary({ activity, ledger, isPending, caption, isUnread, isPreview }: Props) {
   const reader = useReader(ledger);
   const changes = listChanges(activity.event, reader);
   const detail = changes.length === 0 ? getDetail(activity, reader) : '';
@@ -42,7 +42,7 @@ export function EntrySummary({ activity, ledger, isPending, caption, isUnread, c
           </View>
         </View>
       </View>
-      <ChangeList changes={changes} limit={changeLimit} />
+      <ChangeList changes={changes} isPreview={isPreview} />
     </View>
   );
 }

@@ -19,7 +19,7 @@ const EVENT_ICONS: Record<Exclude<ActivityEvent['type'], 'expense.added'>, { nam
   'expense.edited': { name: 'create-outline', tone: 'blue' },
   'expense.deleted': { name: 'trash-outline', tone: 'bad' },
   'expense.restored': { name: 'arrow-undo-outline', tone: 'olive' },
-  'settlement.added': { name: 'checkmark-done-outline', tone: 'good' },
+  'settlement.added': { name: 'swap-horizontal-outline', tone: 'good' },
   'settlement.deleted': { name: 'arrow-undo-outline', tone: 'bad' },
   'reminder.sent': { name: 'notifications-outline', tone: 'warn' },
   'suggestion.sent': { name: 'chatbubble-ellipses-outline', tone: 'blue' },

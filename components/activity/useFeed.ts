@@ -23,7 +23,9 @@ function buildFeedItems(entries: readonly FeedEntry[], readSeqs: Record<string, 
       type: 'entry',
       key: entry.activity.id,
       entry,
-      isUnread: isUnread(entry.activity, readSeqs[entry.activity.groupId] ?? Infinity, entry.ledger.me.id),
+      isUnread:
+        !entry.isPending &&
+        isUnread(entry.activity, readSeqs[entry.activity.groupId] ?? Infinity, entry.ledger.me.id),
       isFirst: index === 0,
       isLast: index === dayEntries.length - 1,
     })),

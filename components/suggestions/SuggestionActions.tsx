@@ -7,8 +7,16 @@ import { isAwaitingAnswer, type SuggestionReview } from '@/core/suggestions/revi
 import { useSession } from '@/lib/session/hooks';
 import type { Ledger } from '@/lib/sync/ledger';
 
+type Answer = 'accept' | 'decline' | 'withdraw';
+
+export interface SuggestionActionsProps {
+  ledger: Ledger;
+  review: SuggestionReview;
+  isDisabled: boolean;
+}
+
 /** Accept and Decline for the owner of the target, Withdraw for the sender, and nothing for other members. */
-export function SuggestionActions({ ledger, review }: { ledger: Ledger; review: SuggestionReview }) {
+export function SuggestionActions({ ledger, review, isDisabled }: SuggestionActionsProps) {
   const { t } = useTranslation();
   const session = useSession();
   const reportOutcome = useOutcome();
@@ -20,49 +28,26 @@ export function SuggestionActions({ ledger, review }: { ledger: Ledger; review: 
   const canAccept = review.ownerId === ledger.me.id && !review.isOutdated;
   if (!canWithdraw && !canDecline && !canAccept) return null;
 
-  async function sendAnswer(answer: 'accept' | 'decline' | 'withdraw') {
+  async function sendAnswer(answer: Answer) {
     const result = await session.dispatch({ type: `suggestion.${answer}`, groupId, suggestionId });
     if (reportOutcome(result)) showToast({ text: t(`suggestions.done.${answer}`) });
   }
 
+  const getButtonProps = (answer: Answer) => ({
+    small: true,
+    className: 'grow',
+    disabled: isDisabled,
+    label: t(`suggestions.${answer}`),
+    onPress: () => sendAnswer(answer),
+  });
+
   return (
     <View className="flex-row flex-wrap gap-2">
-      {canWithdraw && (
-        <Button
-          small
-          variant="outline"
-          className="grow"
-          label={t('suggestions.withdraw')}
-          onPress={() => sendAnswer('withdraw')}
-        />
-      )}
-      {canDecline && (
-        <Button
-          small
-          variant="outline"
-          className="grow"
-          label={t('suggestions.decline')}
-          onPress={() => sendAnswer('decline')}
-        />
-      )}
-      {canAccept && status === 'open' && (
-        <Button
-          small
-          icon="checkmark"
-          className="grow"
-          label={t('suggestions.accept')}
-          onPress={() => sendAnswer('accept')}
-        />
-      )}
-      {/* Aligned away from where Decline was, so that a double tap on Decline cannot accept. */}
+      {canWithdraw && <Button {...getButtonProps('withdraw')} variant="outline" />}
+      {canDecline && <Button {...getButtonProps('decline')} variant="outline" />}
+      {canAccept && status === 'open' && <Button {...getButtonProps('accept')} icon="checkmark" />}
       {canAccept && status === 'declined' && (
-        <Button
-          small
-          variant="tinted"
-          className="ml-auto max-w-[50%]"
-          label={t('suggestions.acceptAnyway')}
-          onPress={() => sendAnswer('accept')}
-        />
+        <Button {...getButtonProps('accept')} variant="tinted" label={t('suggestions.acceptAnyway')} />
       )}
     </View>
   );

@@ -15,8 +15,7 @@ import { describePayment, describeProposal } from '@/core/activity/headline';
 import { formatMoney, getPersonName, isReader, type Reader } from '@/core/activity/reader';
 import type { SuggestionReview } from '@/core/suggestions/review';
 import { summarizeTarget } from '@/core/suggestions/target';
-import type { Ledger } from '@/lib/sync/ledger';
-import { SuggestionActions } from './SuggestionActions';
+import { SuggestionActions, type SuggestionActionsProps } from './SuggestionActions';
 
 function StatusPill({ review: { suggestion, target, isOutdated } }: { review: SuggestionReview }) {
   const { t } = useTranslation();
@@ -44,14 +43,12 @@ function getHint({ suggestion, target, ownerId, isOutdated }: SuggestionReview, 
   return t('suggestions.hint.declined', { sender });
 }
 
-interface Props {
-  ledger: Ledger;
-  review: SuggestionReview;
+interface Props extends SuggestionActionsProps {
   /** For use outside the screen of the target: also names the group and, for a payment, its two people. */
   showContext?: boolean;
 }
 
-export function SuggestionCard({ ledger, review, showContext }: Props) {
+export function SuggestionCard({ ledger, review, showContext, isDisabled }: Props) {
   const reader = useReader(ledger);
   const people = usePeople(ledger);
   const format = useFormat();
@@ -79,13 +76,14 @@ export function SuggestionCard({ ledger, review, showContext }: Props) {
           </View>
         </View>
       </View>
-      {proposal.kind === 'editExpense' && target.kind === 'expenses' && (
+      {/* A diff against a newer version would list changes that the sender never proposed. */}
+      {proposal.kind === 'editExpense' && target.kind === 'expenses' && !review.isOutdated && (
         <ChangeList changes={diffExpense(target.row, proposal.fields, reader)} />
       )}
       <Text variant="caption" ink="muted">
         {getHint(review, reader)}
       </Text>
-      <SuggestionActions ledger={ledger} review={review} />
+      <SuggestionActions ledger={ledger} review={review} isDisabled={isDisabled} />
     </Card>
   );
 }

@@ -24,7 +24,7 @@ interface FieldFormat<Fields> {
   getIdentity?(fields: Fields): string;
 }
 
-const EMPTY_VALUE = '—';
+export const EMPTY_VALUE = '—';
 
 function diffFields<Fields>(
   before: Fields,

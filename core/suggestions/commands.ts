@@ -6,6 +6,7 @@ import { idSchema } from '@/core/model/fields';
 import { proposalSchema, type Proposal, type Suggestion } from '@/core/model/suggestion';
 import { mergeExternal } from '@/core/people/membership';
 import { refuse } from '@/core/refusal';
+import { billSubscription } from '@/core/subscriptions/billing';
 import { removeSubscriptionParticipant } from '@/core/subscriptions/departure';
 import { deleteSettlement } from '@/core/settlements/commands';
 import { dropSuggestionsOf, listSuggestions } from './cleanup';
@@ -58,6 +59,15 @@ function getReceivedSuggestion(draft: Draft, suggestionId: string): Suggestion {
   return owner?.id === draft.me.id ? suggestion : refuse('notOwner');
 }
 
+function applyClaim(draft: Draft, externalId: string, memberId: string): void {
+  // The merge turns two shares into one, so cycles that are already due are billed first.
+  for (const { id, participantIds } of draft.list('subscriptions')) {
+    if (participantIds.includes(externalId) && participantIds.includes(memberId)) billSubscription(draft, id);
+  }
+  dropSuggestionsOf(draft, externalId);
+  mergeExternal(draft, draft.person(externalId), draft.person(memberId));
+}
+
 function applyProposal(draft: Draft, { proposal, createdBy: senderId }: Suggestion): void {
   const { targetId } = proposal;
   switch (proposal.kind) {
@@ -72,8 +82,7 @@ function applyProposal(draft: Draft, { proposal, createdBy: senderId }: Suggesti
     case 'leaveSubscription':
       return removeSubscriptionParticipant(draft, targetId, senderId);
     case 'claimPerson':
-      dropSuggestionsOf(draft, targetId);
-      return mergeExternal(draft, draft.person(targetId), draft.person(senderId));
+      return applyClaim(draft, targetId, senderId);
   }
 }
 

@@ -143,6 +143,14 @@ describe('suggestion.accept', () => {
     expect(await group.nets()).toEqual({ Anna: -1000, Ben: 3000, Chloé: -2000, Pablo: 0 });
   });
 
+  test('bills a due cycle with both shares before merging a claimed person', async () => {
+    const { nextDue } = await new SubscriptionScenario(world, group).add(ben, { amountMinor: 1200 });
+    world.travelTo(nextDue);
+    const claim = { kind: 'claimPerson', targetId: group.idOf('Pablo') };
+    await sendAnswer(anna, 'accept', await sendSuggestion(chloe, group, claim));
+    expect((await group.nets()).Chloé).toBe(-2 * (1000 + 300 + 300));
+  });
+
   test('deletes competing claims to the same external person', async () => {
     const claim = { kind: 'claimPerson', targetId: group.idOf('Pablo') };
     await sendSuggestion(ben, group, claim);
