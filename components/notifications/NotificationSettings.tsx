@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconTile, type IconName } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
+import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { ToggleRow } from '@/components/ui/Toggle';
 import type { Tone } from '@/components/ui/tones';
@@ -16,7 +17,7 @@ import { EnableButton } from './EnableButton';
 
 const KIND_ICONS: Record<NotificationKind, { name: IconName; tone: Tone }> = {
   expenses: { name: 'receipt-outline', tone: 'coral' },
-  settlements: { name: 'checkmark-done-outline', tone: 'good' },
+  settlements: { name: 'swap-horizontal-outline', tone: 'good' },
   subscriptions: { name: 'repeat-outline', tone: 'accent' },
   reminders: { name: 'notifications-outline', tone: 'warn' },
   suggestions: { name: 'chatbubble-ellipses-outline', tone: 'blue' },
@@ -41,11 +42,11 @@ export function NotificationSettings() {
     <Section title={t('push.title')}>
       <Card divided>
         {status === 'undetermined' && (
-          <View className="p-2">
-            <Notice tone="accent" icon="notifications-off-outline" text={t('push.status.undetermined')}>
-              <EnableButton />
-            </Notice>
-          </View>
+          <Row
+            leading={<IconTile name="notifications-off-outline" tone="muted" />}
+            title={t('push.status.undetermined')}
+            trailing={<EnableButton />}
+          />
         )}
         {status === 'denied' && (
           <View className="p-2">

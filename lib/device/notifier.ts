@@ -41,8 +41,9 @@ export const phoneNotifier: Notifier = {
   },
 
   async getPermission() {
-    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-    if (granted) return 'granted';
+    const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    // Android reports `granted` with the status `denied` when the app's notifications are switched off.
+    if (granted) return status === Notifications.PermissionStatus.DENIED ? 'denied' : 'granted';
     return canAskAgain ? 'undetermined' : 'denied';
   },
 

@@ -9,7 +9,7 @@ export const push = {
     dismiss: 'Not now',
   },
   status: {
-    undetermined: 'Notifications are off on this phone.',
+    undetermined: 'Off on this phone',
     denied: 'Notifications are blocked in your phone’s settings. You still see everything in Activity.',
     unavailable: 'This version of Quotino doesn’t send notifications. You see everything in Activity.',
   },

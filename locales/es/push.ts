@@ -11,7 +11,7 @@ export const push: Texts['push'] = {
     dismiss: 'Ahora no',
   },
   status: {
-    undetermined: 'Las notificaciones están desactivadas en este teléfono.',
+    undetermined: 'Desactivadas en este móvil',
     denied:
       'Las notificaciones están bloqueadas en los ajustes del teléfono. Sigues viéndolo todo en Actividad.',
     unavailable: 'Esta versión de Quotino no envía notificaciones. Lo ves todo en Actividad.',

@@ -11,7 +11,7 @@ export const push: Texts['push'] = {
     dismiss: 'Plus tard',
   },
   status: {
-    undetermined: 'Les notifications sont désactivées sur ce téléphone.',
+    undetermined: 'Désactivées sur ce téléphone',
     denied:
       'Les notifications sont bloquées dans les réglages du téléphone. Tout reste visible dans Activité.',
     unavailable: 'Cette version de Quotino n’envoie pas de notifications. Tout est visible dans Activité.',

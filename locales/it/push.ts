@@ -11,7 +11,7 @@ export const push: Texts['push'] = {
     dismiss: 'Non ora',
   },
   status: {
-    undetermined: 'Le notifiche sono disattivate su questo telefono.',
+    undetermined: 'Disattivate su questo telefono',
     denied: 'Le notifiche sono bloccate nelle impostazioni del telefono. Trovi comunque tutto in Attività.',
     unavailable: 'Questa versione di Quotino non invia notifiche. Trovi tutto in Attività.',
   },

@@ -87,6 +87,12 @@ test('a cycle billed by the server notifies every member', async () => {
   expect(listReceivers()).toEqual(['Anna', 'Ben', 'Chloé']);
 });
 
+test('a cycle billed by saving a subscription does not notify the member who saved it', async () => {
+  await new SubscriptionScenario(world, group).add(anna);
+  await runTrigger();
+  expect(listReceivers()).toEqual(['Ben', 'Chloé']);
+});
+
 test('a reminder notifies only the debtor', async () => {
   const debt = { from: group.idOf(ben), to: group.idOf(anna), amountMinor: 334 };
   await runTrigger({ event: { type: 'reminder.sent', debt } });

@@ -18,6 +18,19 @@ interface Delivery {
 
 const translator = createTranslator('en');
 
+/** Returns the participant whose command logged `activity`. A cycle billed by a member's Save has no `actorId`. */
+async function findActorId(work: Work, { actorId, groupId, seq }: Activity): Promise<string | null> {
+  if (actorId !== null) return actorId;
+  const siblings = await work.query<Activity>({
+    collection: 'activity',
+    where: [
+      ['groupId', '==', groupId],
+      ['seq', '==', seq],
+    ],
+  });
+  return siblings.find((sibling) => sibling.actorId !== null)?.actorId ?? null;
+}
+
 /** Returns one delivery per device of each recipient of `activity` whose toggle is on. */
 async function listDeliveries(db: Database, activity: Activity): Promise<Delivery[]> {
   const audience = getAudience(activity.event);
@@ -37,7 +50,8 @@ async function listDeliveries(db: Database, activity: Activity): Promise<Deliver
     const message = buildPushMessage(activity, group, userId, reader);
     return devices.map((device) => ({ device, message }));
   };
-  return (await Promise.all(listRecipients(group, audience, activity.actorId).map(listForRecipient))).flat();
+  const recipients = listRecipients(group, audience, await findActorId(work, activity));
+  return (await Promise.all(recipients.map(listForRecipient))).flat();
 }
 
 /**
