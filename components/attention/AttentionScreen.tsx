@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Hero } from '@/components/ui/Hero';
+import { List } from '@/components/ui/List';
 import { goBack } from '@/components/ui/navigation';
 import { Screen, useScrollProps } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -23,7 +23,7 @@ export function AttentionScreen() {
           </Text>
         )}
       </Hero>
-      <FlashList
+      <List
         {...scrollProps}
         data={parkedItems}
         keyExtractor={({ id }) => id}

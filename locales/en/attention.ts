@@ -24,15 +24,16 @@ export const attention = {
   confirm: {
     title: 'Discard this change?',
     body: 'It was never saved, and you can’t get it back.',
-    alsoDiscarded_one: 'The {{count}} change that you made in this group is discarded with it.',
+    alsoDiscarded_one: 'The change that you made in this group is discarded with it.',
     alsoDiscarded_other: 'The {{count}} changes that you made in this group are discarded with it.',
-    sentNext_one:
-      'The {{count}} change waiting for it is sent next. If it can’t be saved, it is listed here.',
+    sentNext_one: 'The change waiting for it is sent next. If it can’t be saved, it is listed here.',
     sentNext_other:
       'The {{count}} changes waiting for it are sent next. Any that can’t be saved are listed here.',
   },
   duplicate: {
     question: 'Is it the same payment?',
+    byOther: '{{actor}} already recorded {{amount}} between the same people ({{method}}, {{time}}).',
+    byYou: 'You already recorded {{amount}} between the same people ({{method}}, {{time}}).',
     same: 'Yes, count it once',
     different: 'No, record both',
     countedOnce: 'The payment counts once',

@@ -26,14 +26,16 @@ export const attention: Texts['attention'] = {
   confirm: {
     title: '¿Descartar este cambio?',
     body: 'Nunca se guardó y no podrás recuperarlo.',
-    alsoDiscarded_one: 'También se descarta {{count}} cambio hecho en este grupo.',
+    alsoDiscarded_one: 'También se descarta el cambio hecho en este grupo.',
     alsoDiscarded_other: 'También se descartan los {{count}} cambios hechos en este grupo.',
-    sentNext_one: 'Después se envía {{count}} cambio en espera. Si no se puede guardar, aparecerá aquí.',
+    sentNext_one: 'Después se envía el cambio en espera. Si no se puede guardar, aparecerá aquí.',
     sentNext_other:
       'Después se envían los {{count}} cambios en espera. Los que no se puedan guardar aparecerán aquí.',
   },
   duplicate: {
     question: '¿Es el mismo pago?',
+    byOther: '{{actor}} ya registró {{amount}} entre las mismas personas ({{method}}, {{time}}).',
+    byYou: 'Ya registraste {{amount}} entre las mismas personas ({{method}}, {{time}}).',
     same: 'Sí, contarlo una vez',
     different: 'No, registrar ambos',
     countedOnce: 'El pago cuenta una sola vez',

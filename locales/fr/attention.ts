@@ -27,14 +27,16 @@ export const attention: Texts['attention'] = {
   confirm: {
     title: 'Abandonner cette modification ?',
     body: 'Elle n’a jamais été enregistrée et ne pourra pas être récupérée.',
-    alsoDiscarded_one: '{{count}} modification faite dans ce groupe est aussi abandonnée.',
+    alsoDiscarded_one: 'La modification faite dans ce groupe est aussi abandonnée.',
     alsoDiscarded_other: 'Les {{count}} modifications faites dans ce groupe sont aussi abandonnées.',
-    sentNext_one: '{{count}} modification en attente est envoyée ensuite. En cas d’échec, elle apparaît ici.',
+    sentNext_one: 'La modification en attente est envoyée ensuite. En cas d’échec, elle apparaît ici.',
     sentNext_other:
       'Les {{count}} modifications en attente sont envoyées ensuite. Celles qui échouent apparaissent ici.',
   },
   duplicate: {
     question: 'Est-ce le même paiement ?',
+    byOther: '{{actor}} a déjà enregistré {{amount}} entre les mêmes personnes ({{method}}, {{time}}).',
+    byYou: 'Vous avez déjà enregistré {{amount}} entre les mêmes personnes ({{method}}, {{time}}).',
     same: 'Oui, le compter une fois',
     different: 'Non, enregistrer les deux',
     countedOnce: 'Le paiement compte une seule fois',

@@ -26,15 +26,16 @@ export const attention: Texts['attention'] = {
   confirm: {
     title: 'Scartare questa modifica?',
     body: 'Non è mai stata salvata e non potrai recuperarla.',
-    alsoDiscarded_one: 'Viene scartata anche {{count}} modifica fatta in questo gruppo.',
+    alsoDiscarded_one: 'Viene scartata anche la modifica fatta in questo gruppo.',
     alsoDiscarded_other: 'Vengono scartate anche le {{count}} modifiche fatte in questo gruppo.',
-    sentNext_one:
-      '{{count}} modifica in attesa viene inviata subito dopo. Se non può essere salvata, la trovi qui.',
+    sentNext_one: 'La modifica in attesa viene inviata subito dopo. Se non può essere salvata, la trovi qui.',
     sentNext_other:
       'Le {{count}} modifiche in attesa vengono inviate subito dopo. Quelle che non si possono salvare le trovi qui.',
   },
   duplicate: {
     question: 'È lo stesso pagamento?',
+    byOther: '{{actor}} ha già registrato {{amount}} tra le stesse persone ({{method}}, {{time}}).',
+    byYou: 'Hai già registrato {{amount}} tra le stesse persone ({{method}}, {{time}}).',
     same: 'Sì, contalo una volta',
     different: 'No, registra entrambi',
     countedOnce: 'Il pagamento conta una volta sola',
