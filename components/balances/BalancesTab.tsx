@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { openPaymentForm } from '@/components/settle/routes';
 import { Button } from '@/components/ui/Button';
 import { CardSlice } from '@/components/ui/Card';
+import { List } from '@/components/ui/List';
 import { useScrollProps } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -55,7 +55,7 @@ export function BalancesTab({ ledger }: { ledger: Ledger }) {
 
   return (
     <View className="flex-1">
-      <FlashList
+      <List
         {...scrollProps}
         // Remounting scrolls to the top, where the all-settled card appears.
         key={isSettled(group) ? 'settled' : 'unsettled'}

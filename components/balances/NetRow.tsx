@@ -37,7 +37,7 @@ export function NetRow({ ledger, person, maxNetMinor }: Props) {
       className="min-h-14 flex-row items-center gap-3 px-3.5 py-2.5"
     >
       <Avatar person={person} />
-      <View className="flex-1">
+      <View className="shrink grow basis-24">
         <Text variant="row" numberOfLines={2}>
           {people.label(person.id)}
         </Text>
@@ -64,7 +64,7 @@ export function NetRow({ ledger, person, maxNetMinor }: Props) {
 /** A bar from the centre axis. `fraction` runs from −1 (the left edge) to 1 (the right edge). */
 function NetBar({ fraction }: { fraction: number }) {
   return (
-    <View aria-hidden className="h-5 w-[24%] items-center justify-center">
+    <View aria-hidden className="h-5 max-w-28 grow-[9] basis-0 items-center justify-center overflow-hidden">
       <View className="h-full w-px bg-line" />
       {fraction !== 0 && (
         <View

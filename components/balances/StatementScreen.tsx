@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { usePeople } from '@/components/common/usePeople';
 import { Avatar } from '@/components/ui/Avatar';
 import { CardSlice } from '@/components/ui/Card';
 import { Hero } from '@/components/ui/Hero';
+import { List } from '@/components/ui/List';
 import { Screen, useScrollProps } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { heroBalanceInk } from '@/components/ui/tones';
@@ -16,6 +16,7 @@ import type { Participant } from '@/core/model/group';
 import { netOf, personOf } from '@/core/people/roster';
 import { buildStatement } from '@/core/statements/statement';
 import type { Ledger } from '@/lib/sync/ledger';
+import { HeroAmount } from './HeroAmount';
 import { StatementHeader } from './StatementHeader';
 import { StatementRow } from './StatementRow';
 
@@ -50,9 +51,7 @@ function StatementHero({ ledger, person }: Props) {
           <Text variant="caption" ink="hero-muted">
             {t(`balances.statement.${isMine ? 'mine' : 'theirs'}.${position}`)}
           </Text>
-          <Text variant="display" ink={heroBalanceInk(net)} numeric numberOfLines={1} adjustsFontSizeToFit>
-            {format.money(Math.abs(net), ledger.group.currency)}
-          </Text>
+          <HeroAmount amount={format.money(Math.abs(net), ledger.group.currency)} ink={heroBalanceInk(net)} />
         </View>
         <Avatar person={person} size={48} />
       </View>
@@ -67,7 +66,7 @@ function StatementList({ ledger, person }: Props) {
     [person.id, expenses, settlements],
   );
   return (
-    <FlashList
+    <List
       {...useScrollProps()}
       data={statement.lines}
       keyExtractor={({ entry }) => entry.id}

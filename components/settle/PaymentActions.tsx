@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOutcome } from '@/components/common/useOutcome';
 import { Button } from '@/components/ui/Button';
@@ -8,37 +8,47 @@ import { useToast } from '@/components/ui/Toast';
 import type { Settlement } from '@/core/model/settlement';
 import { useSession } from '@/lib/session/hooks';
 
-/** For the payment's owner. `amount` is the formatted amount. */
-export function UndoPaymentFooter({ amount, onUndo }: { amount: string; onUndo(): unknown }) {
-  const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
+type ConfirmFooterProps = Omit<ComponentProps<typeof ConfirmSheet>, 'onClose'> & { label: string };
 
-  function confirmUndo() {
-    setIsConfirming(false);
-    return onUndo();
+/** A pinned button that opens a confirmation sheet. */
+function ConfirmFooter({ label, onConfirm, ...sheetProps }: ConfirmFooterProps) {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function handleConfirm() {
+    setIsSheetOpen(false);
+    return onConfirm();
   }
 
   return (
     <Footer>
       <Button
-        variant="warning"
-        icon="arrow-undo-outline"
-        label={t('settle.detail.undo')}
-        onPress={() => setIsConfirming(true)}
+        variant={sheetProps.destructive ? 'warning' : 'tinted'}
+        icon={sheetProps.icon}
+        label={label}
+        onPress={() => setIsSheetOpen(true)}
       />
-      {isConfirming && (
-        <ConfirmSheet
-          icon="arrow-undo-outline"
-          title={t('settle.detail.undoTitle')}
-          stops={[t('settle.detail.undoStops', { amount })]}
-          stays={[t('settle.detail.undoKeepsMoney'), t('settle.detail.undoKeepsActivity')]}
-          confirmLabel={t('settle.detail.undo')}
-          cancelLabel={t('settle.detail.keep')}
-          onConfirm={confirmUndo}
-          onClose={() => setIsConfirming(false)}
-        />
+      {isSheetOpen && (
+        <ConfirmSheet {...sheetProps} onConfirm={handleConfirm} onClose={() => setIsSheetOpen(false)} />
       )}
     </Footer>
+  );
+}
+
+/** For the payment's owner. `amount` is the formatted amount. */
+export function UndoPaymentFooter({ amount, onUndo }: { amount: string; onUndo(): unknown }) {
+  const { t } = useTranslation();
+  return (
+    <ConfirmFooter
+      destructive
+      icon="arrow-undo-outline"
+      label={t('settle.detail.undo')}
+      title={t('settle.detail.undoTitle')}
+      stops={[t('settle.detail.undoStops', { amount })]}
+      stays={[t('settle.detail.undoKeepsMoney'), t('settle.detail.undoKeepsActivity')]}
+      confirmLabel={t('settle.detail.undo')}
+      cancelLabel={t('settle.detail.keep')}
+      onConfirm={onUndo}
+    />
   );
 }
 
@@ -54,7 +64,6 @@ export function SuggestRemovalFooter({
   const session = useSession();
   const showToast = useToast();
   const checkOutcome = useOutcome();
-  const [isConfirming, setIsConfirming] = useState(false);
 
   async function sendSuggestion() {
     const result = await session.dispatch({
@@ -63,29 +72,18 @@ export function SuggestRemovalFooter({
       suggestionId: session.newId(),
       proposal: { kind: 'removeSettlement', targetId: settlement.id, baseUpdatedAt: settlement.updatedAt },
     });
-    setIsConfirming(false);
     if (checkOutcome(result)) showToast({ text: t('settle.detail.requestSent', { name: ownerName }) });
   }
 
   return (
-    <Footer>
-      <Button
-        variant="tinted"
-        icon="chatbubble-ellipses-outline"
-        label={t('settle.detail.askToRemove')}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmSheet
-          icon="chatbubble-ellipses-outline"
-          destructive={false}
-          title={t('settle.detail.askTitle', { name: ownerName })}
-          body={t('settle.detail.askBody', { name: ownerName })}
-          confirmLabel={t('settle.detail.sendRequest')}
-          onConfirm={sendSuggestion}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </Footer>
+    <ConfirmFooter
+      destructive={false}
+      icon="chatbubble-ellipses-outline"
+      label={t('settle.detail.askToRemove')}
+      title={t('settle.detail.askTitle', { name: ownerName })}
+      body={t('settle.detail.askBody', { name: ownerName })}
+      confirmLabel={t('settle.detail.sendRequest')}
+      onConfirm={sendSuggestion}
+    />
   );
 }

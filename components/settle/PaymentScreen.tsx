@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EntryHistory } from '@/components/activity/EntryHistory';
+import { HeroAmount } from '@/components/balances/HeroAmount';
 import { Missing } from '@/components/common/Missing';
 import { PendingPill } from '@/components/common/PendingPill';
 import { useOutcome } from '@/components/common/useOutcome';
@@ -56,9 +57,7 @@ export function PaymentScreen({ ledger }: { ledger: Ledger }) {
     <Screen>
       <Hero title={t('settle.detail.title')} actions={ledger.pendingIds.has(settlementId) && <PendingPill />}>
         <View accessible>
-          <Text variant="display" ink="white" numeric numberOfLines={1} adjustsFontSizeToFit>
-            {amount}
-          </Text>
+          <HeroAmount amount={amount} ink="white" />
           <Text variant="caption" ink="hero-muted" numberOfLines={1}>
             {group.name}
           </Text>

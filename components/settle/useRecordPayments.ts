@@ -4,15 +4,14 @@ import { useToast } from '@/components/ui/Toast';
 import { isSettled } from '@/core/balances/nets';
 import type { Payment } from '@/core/settlements/commands';
 import type { SyncSnapshot } from '@/core/settlements/payments';
+import { getConfirmedSeq } from '@/lib/activity/sync';
 import type { Queued } from '@/lib/session/dispatch';
 import { useSession } from '@/lib/session/hooks';
 import type { Ledger } from '@/lib/sync/ledger';
 import { playSuccessHaptic } from './haptics';
 
-/** `ledger.group.seq` includes pending commands, so the confirmed `seq` is the one before the first of them. */
-export function getSyncSnapshot({ group, pendingActivity, settlements }: Ledger): SyncSnapshot {
-  const [firstPending] = pendingActivity;
-  return { syncedSeq: firstPending ? firstPending.seq - 1 : group.seq, settlements };
+export function getSyncSnapshot(ledger: Ledger): SyncSnapshot {
+  return { syncedSeq: getConfirmedSeq(ledger), settlements: ledger.settlements };
 }
 
 /**

@@ -23,7 +23,7 @@ export const settle = {
   editIban: 'Edit IBAN',
   editOwnDetails: 'Your details',
   unavailable: {
-    noAccount: '{{name}} has no account',
+    noAccount: '{{name}} isn’t on Quotino',
     departed: '{{name}} is no longer a member',
     currency: 'Not available in {{currency}}',
     loading: 'Getting the latest details…',

@@ -25,7 +25,7 @@ export const settle: Texts['settle'] = {
   editIban: 'Editar IBAN',
   editOwnDetails: 'Tus datos',
   unavailable: {
-    noAccount: '{{name}} no tiene cuenta',
+    noAccount: '{{name}} no usa Quotino',
     departed: '{{name}} ya no está en el grupo',
     currency: 'No disponible en {{currency}}',
     loading: 'Actualizando los datos…',

@@ -26,7 +26,7 @@ export const settle: Texts['settle'] = {
   editIban: 'Modifier l’IBAN',
   editOwnDetails: 'Vos coordonnées',
   unavailable: {
-    noAccount: '{{name}} n’a pas de compte',
+    noAccount: '{{name}} n’utilise pas Quotino',
     departed: '{{name}} n’est plus membre',
     currency: 'Indisponible en {{currency}}',
     loading: 'Mise à jour des coordonnées…',

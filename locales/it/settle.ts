@@ -26,7 +26,7 @@ export const settle: Texts['settle'] = {
   editIban: 'Modifica IBAN',
   editOwnDetails: 'I tuoi dati',
   unavailable: {
-    noAccount: '{{name}} non ha un account',
+    noAccount: '{{name}} non usa Quotino',
     departed: '{{name}} non è più nel gruppo',
     currency: 'Non disponibile in {{currency}}',
     loading: 'Aggiornamento dei dati…',
