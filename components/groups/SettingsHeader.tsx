@@ -4,26 +4,25 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GroupTile } from '@/components/common/GroupTile';
 import { AddPersonSheet } from '@/components/people/PersonNameSheet';
-import { Suggestions } from '@/components/suggestions/Suggestions';
+import { SuggestionList } from '@/components/suggestions/SuggestionList';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
-import { unique } from '@/core/collections';
-import { getClaims } from '@/core/groups/claims';
 import { getCreatorName, isCreator } from '@/core/groups/roles';
 import { activePeople } from '@/core/people/roster';
+import { listReviews } from '@/core/suggestions/review';
 import type { Ledger } from '@/lib/sync/ledger';
 
 /** The part of Group settings above the list of people. */
 export function SettingsHeader({ ledger }: { ledger: Ledger }) {
   const { t } = useTranslation();
   const [isAddingPerson, setIsAddingPerson] = useState(false);
-  const { group, me, suggestions } = ledger;
+  const { group, me } = ledger;
   const canManage = isCreator(group, me);
-  const claimedIds = unique(getClaims(suggestions).map(({ proposal }) => proposal.targetId));
+  const claims = listReviews(ledger).filter(({ target }) => target.kind === 'person');
 
   return (
     <View className="gap-3">
@@ -45,9 +44,7 @@ export function SettingsHeader({ ledger }: { ledger: Ledger }) {
           }
         />
       </Card>
-      {claimedIds.map((targetId) => (
-        <Suggestions key={targetId} ledger={ledger} targetId={targetId} />
-      ))}
+      {claims.length > 0 && <SuggestionList items={claims.map((review) => ({ ledger, review }))} />}
       {canManage ? (
         <Card divided>
           <Row

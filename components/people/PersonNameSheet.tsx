@@ -11,11 +11,13 @@ import { getPersonNameError } from './nameErrors';
 interface Props {
   /** The command to dispatch. Its `name` is the field's initial value. */
   command: CommandOf<'person.add' | 'person.rename'>;
+  /** The id of the refused outbox item that the command replaces. */
+  replaces?: string;
   onClose(): void;
 }
 
 /** Adds or renames an external person. */
-export function PersonNameSheet({ command, onClose }: Props) {
+export function PersonNameSheet({ command, replaces, onClose }: Props) {
   const { t } = useTranslation();
   const { dispatch } = useSession();
   const showToast = useToast();
@@ -30,7 +32,7 @@ export function PersonNameSheet({ command, onClose }: Props) {
     if (nameError || isSaving.current) return;
 
     isSaving.current = true;
-    const result = await dispatch({ ...command, name: name.trim() });
+    const result = await dispatch({ ...command, name: name.trim() }, { replaces });
     isSaving.current = false;
     if (!result.ok) return setError(t(`refusals.${result.error.code}`));
     onClose();
