@@ -1,7 +1,8 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { CardSlice } from '@/components/ui/Card';
+import { List } from '@/components/ui/List';
 import { useScrollProps } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { SkeletonRows } from '@/components/ui/Skeleton';
@@ -51,7 +52,7 @@ export function EntryList({ ledger, entries, emptyState, hasFloatingButton, scro
   }
 
   return (
-    <FlashList
+    <List
       ref={listRef}
       data={items}
       renderItem={renderItem}

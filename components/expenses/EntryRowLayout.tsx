@@ -32,7 +32,7 @@ export function EntryRowLayout({ tile, marks, pill, onPress, ...texts }: Props) 
           </Text>
         </View>
         <View className="flex-row gap-2">
-          <Text variant="caption" ink="muted" numberOfLines={3} className="flex-1">
+          <Text variant="caption" ink="muted" className="flex-1">
             {texts.subtitle}
           </Text>
           <Text variant="caption" ink="muted" className="max-w-[55%] text-right">

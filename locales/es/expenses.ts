@@ -68,7 +68,7 @@ export const expenses: Texts['expenses'] = {
     confirm: 'Guardar de todos modos',
   },
   search: {
-    placeholder: 'Título, nota, nombre o importe',
+    placeholder: 'Texto, nombre o importe',
     filter: { participantId: 'Persona', category: 'Categoría', dateRange: 'Fechas', payerId: 'Pagado por' },
     paidBy: { you: 'Pagado por ti', other: 'Pagado por {{name}}' },
     payments: 'Pagos',

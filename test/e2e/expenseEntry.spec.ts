@@ -1,3 +1,5 @@
+import { monthOf } from '@/core/days/day';
+import { usageCounterId } from '@/core/model/user';
 import {
   addExpense,
   createTrio,
@@ -131,4 +133,18 @@ test('closing a half-filled form asks first', async ({ world, open }) => {
   await button(page, 'Close').click();
   await button(page, 'Discard').click();
   await expect(text(page, 'No expenses yet')).toBeVisible();
+});
+
+test('a Save that opens the Paywall keeps the form', async ({ world, open }) => {
+  const { anna, path } = await createTrio(world);
+  const month = monthOf(world.today());
+  const id = usageCounterId(anna.userId, month);
+  await world.patch(`usageCounters/${id}`, { id, userId: anna.userId, month, expensesCreated: 30 });
+  const page = await open(anna, { path: `${path}/expenses/new` });
+
+  await fillExpenseForm(page, { amount: '5', title: 'Coffee' });
+  await getSaveButton(page).click();
+  await page.waitForURL(/paywall/);
+  await button(page, /^(Close|Back)$/).click();
+  await expect(field(page, 'Title')).toHaveValue('Coffee');
 });
