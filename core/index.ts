@@ -1,4 +1,5 @@
 export { suggestTransfers } from './balances/transfers';
+export { readImport } from './imports/readImport';
 export { formatAmount } from './money/format';
 export { parseAmount } from './money/parse';
 export type { Result } from './result';
