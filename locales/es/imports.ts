@@ -1,3 +1,124 @@
 import type { Texts } from '../en';
 
-export const imports: Texts['imports'] = {};
+export const imports: Texts['imports'] = {
+  title: 'Importar un grupo',
+  pick: {
+    intro: 'Trae tu historial: cada gasto, pago y saldo, exacto al céntimo.',
+    sourcesTitle: 'Dónde conseguir el archivo',
+    action: 'Elegir un archivo',
+    another: 'Elegir otro archivo',
+    privacy: 'El archivo se lee en tu teléfono. No se envía nada hasta que revises la vista previa.',
+  },
+  source: {
+    splitwise: {
+      name: 'Splitwise',
+      hint: 'En los ajustes del grupo, expórtalo como hoja de cálculo.',
+    },
+    spliit: {
+      name: 'Spliit',
+      hint: 'Sobre la lista de gastos, exporta a JSON.',
+    },
+    quotino: {
+      name: 'Quotino',
+      hint: 'En los ajustes del grupo, toca Exportar a CSV.',
+    },
+  },
+  preview: {
+    people: 'Personas',
+    expenses: 'Gastos',
+    payments: 'Pagos',
+    selfTitle: '¿Quién eres tú?',
+    selfHint: 'Los demás no necesitan cuenta. Al unirse, recuperan su historial.',
+    totalsMatch: 'Cada saldo coincide con los totales del archivo.',
+    noTotals: 'Los archivos de Spliit no traen totales: estos saldos se calculan gasto a gasto.',
+    dateTitle: '¿Qué día es {{text}}?',
+    dayFirst: 'Primero el día',
+    monthFirst: 'Primero el mes',
+    currenciesTitle: 'Un grupo por cada moneda',
+    currencyUnknown: 'El archivo no indica su moneda.',
+    action_one: 'Importar',
+    action_other: 'Importar {{count}} grupos',
+  },
+  entries_one: '{{count}} movimiento',
+  entries_other: '{{count}} movimientos',
+  missing: {
+    dateOrder: 'Elige cómo están escritas las fechas.',
+    currency: 'Elige una moneda.',
+    self: 'Elige qué persona eres.',
+    name: 'Revisa el nombre del grupo.',
+  },
+  skipped: {
+    title_one: '{{count}} fila omitida',
+    title_other: '{{count}} filas omitidas',
+    hint: 'Mira cuáles y por qué',
+    row: 'Fila {{row}}',
+    noBalanceChange: 'No cambia ningún saldo',
+    notAnEntry: 'No es un gasto ni un pago',
+    unsupportedCurrency: 'Quotino no admite su moneda',
+  },
+  plan: {
+    title: 'Supera el plan gratuito',
+    expenses_one: 'Esta importación tiene {{count}} gasto y este mes puedes añadir {{remaining}} más.',
+    expenses_other: 'Esta importación tiene {{count}} gastos y este mes puedes añadir {{remaining}} más.',
+    groups: 'El plan gratuito incluye un grupo y con esta importación tendrías {{total}}.',
+    getPro: 'Hazte Pro e impórtalo todo',
+    openingBalances: 'Solo los saldos iniciales',
+    openingBalancesHint: 'Quién debe a quién, sin el historial. Gratis.',
+    history: 'Todo el historial',
+    historyHint: 'Cada gasto y pago. Requiere Pro.',
+  },
+  openingBalance: 'Saldo inicial',
+  progress: {
+    title: 'Importando tu historial',
+    hint: 'Mantén Quotino abierto. El grupo aparecerá cuando esté completo.',
+    count: '{{done}} de {{total}}',
+    failedTitle: 'La importación se detuvo',
+    failedHint: 'Puedes reintentarlo sin riesgo: nada se importa dos veces.',
+  },
+  done: {
+    title: 'Mudanza completada',
+    hint: 'Invita a los demás. Al unirse, eligen su nombre y recuperan su historial.',
+    open: 'Abrir el grupo',
+    invite: 'Invitar a los demás',
+  },
+  errorTitle: 'Este archivo no se puede importar',
+  error: {
+    unreadableFile: 'No se pudo abrir. Guárdalo en tu teléfono y elígelo de nuevo.',
+    emptyFile: 'Está vacío. Expórtalo de nuevo.',
+    fileTooLarge: 'Supera los 25 MB.',
+    notUtf8:
+      'No es texto UTF-8. Elige la exportación original o guárdalo desde tu hoja de cálculo como «CSV UTF-8».',
+    unknownFormat:
+      'No es una exportación de Splitwise, Spliit ni Quotino. Un CSV necesita un encabezado y estas columnas en orden: fecha, descripción, categoría, importe, moneda y una por persona.',
+    spliitCsv: 'El CSV de Spliit no contiene los saldos. En Spliit, exporta a JSON.',
+    invalidJson: 'Está cortado o no es un JSON válido. Expórtalo de nuevo.',
+    invalidExpense: 'Al gasto número {{row}} le falta un título, fecha, importe, pagador o reparto válido.',
+    invalidParticipant: 'La persona número {{row}} no tiene nombre o aparece dos veces.',
+    tooManyRows: 'Tiene más de 20.000 filas.',
+    tooManyPeople: 'Tiene más de 200 personas.',
+    noEntries: 'No contiene gastos ni pagos.',
+    truncatedFile:
+      'Termina en la fila {{row}}, sin la fila final de totales. Puede estar cortado: expórtalo de nuevo.',
+    missingTotal:
+      'La fila {{row}} está en {{value}}, pero el archivo no tiene un total en {{value}}. Puede estar cortado: expórtalo de nuevo.',
+    invalidQuotes: 'La fila {{row}} está cortada o tiene unas comillas sin cerrar.',
+    missingName: 'Fila {{row}}: una columna de importes no tiene nombre.',
+    invalidDate: 'Fila {{row}}: «{{value}}» no es una fecha o no está escrita como las demás.',
+    invalidCurrency: 'Fila {{row}}: «{{value}}» no es una moneda que Quotino admita.',
+    unsupportedCurrency: 'Quotino no admite la moneda «{{value}}».',
+    invalidAmount: 'Fila {{row}}: «{{value}}» no es un importe.',
+    ambiguousAmount:
+      'Fila {{row}}: «{{value}}» se puede leer de dos formas. Guarda los importes con dos decimales.',
+    tooManyDecimals: 'Fila {{row}}: «{{value}}» tiene demasiados decimales para su moneda.',
+    amountTooLarge: 'Fila {{row}}: «{{value}}» supera el importe máximo de un movimiento.',
+    unbalancedRow: 'Fila {{row}}: los importes de las personas no suman cero o superan el total.',
+    totalsMismatch:
+      'Los movimientos de {{value}} no suman su total de la fila {{row}}. Puede faltar una fila o haber cambiado: expórtalo de nuevo.',
+  },
+  export: {
+    action: 'Exportar a CSV',
+    hint: 'Movimientos y saldos, para una hoja de cálculo',
+    incomplete: 'Disponible cuando se cargue todo el historial',
+    failed: 'No se pudo compartir el archivo. Inténtalo de nuevo.',
+  },
+};

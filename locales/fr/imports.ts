@@ -1,3 +1,125 @@
 import type { Texts } from '../en';
 
-export const imports: Texts['imports'] = {};
+export const imports: Texts['imports'] = {
+  title: 'Importer un groupe',
+  pick: {
+    intro: 'Reprenez votre historique : chaque dépense, paiement et solde, au centime près.',
+    sourcesTitle: 'Où trouver le fichier',
+    action: 'Choisir un fichier',
+    another: 'Choisir un autre fichier',
+    privacy: 'Le fichier est lu sur votre téléphone. Rien n’est envoyé avant que vous ayez vérifié l’aperçu.',
+  },
+  source: {
+    splitwise: {
+      name: 'Splitwise',
+      hint: 'Dans les réglages du groupe, exportez-le en feuille de calcul.',
+    },
+    spliit: {
+      name: 'Spliit',
+      hint: 'Au-dessus de la liste des dépenses, exportez en JSON.',
+    },
+    quotino: {
+      name: 'Quotino',
+      hint: 'Dans les réglages du groupe, touchez Exporter en CSV.',
+    },
+  },
+  preview: {
+    people: 'Personnes',
+    expenses: 'Dépenses',
+    payments: 'Paiements',
+    selfTitle: 'Qui êtes-vous ?',
+    selfHint:
+      'Les autres n’ont pas besoin de compte. En rejoignant le groupe, ils reprennent leur historique.',
+    totalsMatch: 'Chaque solde correspond aux totaux du fichier.',
+    noTotals: 'Les fichiers Spliit n’ont pas de totaux : ces soldes sont calculés dépense par dépense.',
+    dateTitle: 'Quel jour est le {{text}} ?',
+    dayFirst: 'Le jour d’abord',
+    monthFirst: 'Le mois d’abord',
+    currenciesTitle: 'Un groupe par devise',
+    currencyUnknown: 'Le fichier n’indique pas sa devise.',
+    action_one: 'Importer',
+    action_other: 'Importer {{count}} groupes',
+  },
+  entries_one: '{{count}} opération',
+  entries_other: '{{count}} opérations',
+  missing: {
+    dateOrder: 'Choisissez le format des dates.',
+    currency: 'Choisissez une devise.',
+    self: 'Indiquez qui vous êtes.',
+    name: 'Vérifiez le nom du groupe.',
+  },
+  skipped: {
+    title_one: '{{count}} ligne ignorée',
+    title_other: '{{count}} lignes ignorées',
+    hint: 'Voir lesquelles, et pourquoi',
+    row: 'Ligne {{row}}',
+    noBalanceChange: 'Ne change aucun solde',
+    notAnEntry: 'Ni une dépense ni un paiement',
+    unsupportedCurrency: 'Quotino ne gère pas sa devise',
+  },
+  plan: {
+    title: 'Au-delà de l’offre gratuite',
+    expenses_one: 'Cet import compte {{count}} dépense, et il vous en reste {{remaining}} ce mois-ci.',
+    expenses_other: 'Cet import compte {{count}} dépenses, et il vous en reste {{remaining}} ce mois-ci.',
+    groups: 'L’offre gratuite comprend un groupe, et avec cet import vous en auriez {{total}}.',
+    getPro: 'Passer à Pro pour tout importer',
+    openingBalances: 'Soldes initiaux uniquement',
+    openingBalancesHint: 'Qui doit quoi, sans l’historique. Gratuit.',
+    history: 'Tout l’historique',
+    historyHint: 'Chaque dépense et paiement. Avec Pro.',
+  },
+  openingBalance: 'Solde initial',
+  progress: {
+    title: 'Import en cours',
+    hint: 'Gardez Quotino ouvert. Le groupe apparaîtra une fois complet.',
+    count: '{{done}} sur {{total}}',
+    failedTitle: 'L’import s’est arrêté',
+    failedHint: 'Vous pouvez réessayer sans risque : rien n’est importé deux fois.',
+  },
+  done: {
+    title: 'Tout est là',
+    hint: 'Invitez les autres. En rejoignant le groupe, ils choisissent leur nom et reprennent leur historique.',
+    open: 'Ouvrir le groupe',
+    invite: 'Inviter les autres',
+  },
+  errorTitle: 'Ce fichier ne peut pas être importé',
+  error: {
+    unreadableFile: 'Impossible de l’ouvrir. Enregistrez-le sur votre téléphone et choisissez-le à nouveau.',
+    emptyFile: 'Il est vide. Exportez-le à nouveau.',
+    fileTooLarge: 'Il dépasse 25 Mo.',
+    notUtf8:
+      'Ce n’est pas du texte UTF-8. Choisissez l’export d’origine, ou enregistrez-le depuis votre tableur en « CSV UTF-8 ».',
+    unknownFormat:
+      'Ce n’est pas un export de Splitwise, Spliit ou Quotino. Un CSV doit avoir un en-tête et ces colonnes dans l’ordre : date, description, catégorie, montant, devise, puis une par personne.',
+    spliitCsv: 'Le CSV de Spliit ne contient pas les soldes. Dans Spliit, exportez plutôt en JSON.',
+    invalidJson: 'Il est tronqué, ou ce n’est pas du JSON valide. Exportez-le à nouveau.',
+    invalidExpense: 'La dépense n° {{row}} n’a pas de titre, date, montant, payeur ou répartition valide.',
+    invalidParticipant: 'La personne n° {{row}} n’a pas de nom, ou figure deux fois.',
+    tooManyRows: 'Il compte plus de 20 000 lignes.',
+    tooManyPeople: 'Il compte plus de 200 personnes.',
+    noEntries: 'Il ne contient ni dépense ni paiement.',
+    truncatedFile:
+      'Il s’arrête à la ligne {{row}}, sans la ligne finale des totaux. Il est peut-être tronqué : exportez-le à nouveau.',
+    missingTotal:
+      'La ligne {{row}} est en {{value}}, mais le fichier n’a pas de total en {{value}}. Il est peut-être tronqué : exportez-le à nouveau.',
+    invalidQuotes: 'La ligne {{row}} est tronquée, ou contient un guillemet non fermé.',
+    missingName: 'Ligne {{row}} : une colonne de montants n’a pas de nom.',
+    invalidDate: 'Ligne {{row}} : « {{value}} » n’est pas une date, ou n’est pas écrite comme les autres.',
+    invalidCurrency: 'Ligne {{row}} : « {{value}} » n’est pas une devise gérée par Quotino.',
+    unsupportedCurrency: 'Quotino ne gère pas la devise « {{value}} ».',
+    invalidAmount: 'Ligne {{row}} : « {{value}} » n’est pas un montant.',
+    ambiguousAmount:
+      'Ligne {{row}} : « {{value}} » peut se lire de deux façons. Enregistrez les montants avec deux décimales.',
+    tooManyDecimals: 'Ligne {{row}} : « {{value}} » a trop de décimales pour sa devise.',
+    amountTooLarge: 'Ligne {{row}} : « {{value}} » dépasse le montant maximal d’une opération.',
+    unbalancedRow: 'Ligne {{row}} : les montants des personnes ne s’annulent pas, ou dépassent le total.',
+    totalsMismatch:
+      'Les opérations de {{value}} ne donnent pas son total de la ligne {{row}}. Une ligne manque ou a été modifiée : exportez-le à nouveau.',
+  },
+  export: {
+    action: 'Exporter en CSV',
+    hint: 'Opérations et soldes, pour un tableur',
+    incomplete: 'Disponible une fois tout l’historique chargé',
+    failed: 'Le fichier n’a pas pu être partagé. Réessayez.',
+  },
+};
