@@ -34,7 +34,7 @@ export const emulatedFirebase: FirebaseSetup = {
     Platform.OS === 'web' ? indexedDBLocalPersistence : getReactNativePersistence(storage),
   configure(firebase) {
     connectAuthEmulator(firebase.auth, AUTH_EMULATOR_URL, { disableWarnings: true });
-    connectFirestoreEmulator(firebase.firestore, host, ports.firestore);
+    connectFirestoreEmulator(firebase.firestore, host, ports.firestoreProxy);
     connectFunctionsEmulator(firebase.functions, host, ports.functions);
     firebase.auth.onAuthStateChanged((user) => emulated.setState({ userId: user?.uid }));
     emulated.setState({ firebase });

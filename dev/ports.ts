@@ -7,6 +7,7 @@ const BASE_PORTS = {
   app: 8081,
   auth: 9099,
   firestore: 8080,
+  firestoreProxy: 8079,
   firestoreSocket: 9150,
   functions: 5001,
   hub: 4400,

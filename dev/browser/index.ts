@@ -8,13 +8,11 @@ import { browserNotifier } from './notifier';
 import { browserSharing } from './sharing';
 import { skipNetworkProbe } from './stayLocal';
 import { browserSecrets, browserStorage } from './storage';
-import { disconnectFirestoreOnUnload } from './unload';
 
 /** What a phone has and a browser lacks. */
 export function browserServices(): DeviceServices {
   skipNetworkProbe();
   serveDecoderLocally();
-  disconnectFirestoreOnUnload();
   return {
     storage: browserStorage(),
     secrets: browserSecrets(),

@@ -7,6 +7,7 @@ import { bundleOptions } from '@/functions/bundle';
 import { dependencies } from '@/functions/package.json';
 import { LOOPBACK, PROJECT_ID, type Ports } from '../ports';
 import { QUIET, ROOT } from './environment';
+import { startFirestoreProxy } from './firestoreProxy';
 import { startService, type Service } from './service';
 
 /** Holds one set of emulators' generated config, functions bundle and log. */
@@ -65,7 +66,7 @@ export async function startEmulators({ ports, host = LOOPBACK, keepIn }: Options
   // The CLI locates a project's emulators through a file in TMPDIR, so each port set needs its own directory.
   const tempDirectory = path.join(tmpdir(), `quotino-${ports.app}`);
   mkdirSync(tempDirectory, { recursive: true });
-  return startService({
+  const service = startService({
     name: 'The Firebase emulators',
     command: [
       'firebase',
@@ -87,4 +88,7 @@ export async function startEmulators({ ports, host = LOOPBACK, keepIn }: Options
     logFile,
     isReady: () => readFileSync(logFile, 'utf8').includes('All emulators ready'),
   });
+  const proxy = startFirestoreProxy(ports, host);
+  void service.exited.then(() => proxy.close().closeAllConnections());
+  return service;
 }

@@ -4,7 +4,6 @@ import { openWorld } from '@/dev/scenario/emulated';
 import type { Person } from '@/dev/scenario/person';
 import { SCENARIO_TIME_ZONE } from '@/dev/scenario/world';
 import { APP_URL } from './config';
-import { trackFirestoreChannels } from './firestoreChannels';
 import { watchForProblems } from './network';
 import { go, signIn } from './phone';
 
@@ -32,7 +31,6 @@ export const test = base.extend<Fixtures>({
   open: async ({ browser: defaultBrowser }, provide) => {
     const problems: string[] = [];
     const contexts = [];
-    const channelTerminators = [];
     await provide(async (person, { path, browser = defaultBrowser, panel = false, ...options } = {}) => {
       const context = await browser.newContext({
         baseURL: APP_URL,
@@ -44,7 +42,6 @@ export const test = base.extend<Fixtures>({
         ...options,
       });
       contexts.push(context);
-      channelTerminators.push(trackFirestoreChannels(context));
       watchForProblems(context, problems);
       await context.addInitScript((hidePanel) => (window.quotino = { hidePanel }), !panel);
       const page = await context.newPage();
@@ -55,7 +52,6 @@ export const test = base.extend<Fixtures>({
     });
     const problemsBeforeTeardown = [...problems];
     await Promise.all(contexts.map((context) => context.close()));
-    await Promise.all(channelTerminators.map((terminateChannels) => terminateChannels()));
     expect(problemsBeforeTeardown).toEqual([]);
   },
 });

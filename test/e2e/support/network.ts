@@ -45,7 +45,7 @@ export async function setAirplaneMode(page: Page, on: boolean) {
 
 /** The network is there, but no request to the server is ever answered. Resolves to the way back. */
 export async function silenceServer(page: Page) {
-  const ports = [TEST_PORTS.auth, TEST_PORTS.firestore, TEST_PORTS.functions].map(String);
+  const ports = [TEST_PORTS.auth, TEST_PORTS.firestoreProxy, TEST_PORTS.functions].map(String);
   const hanging = [];
   let silent = true;
   tolerate(page, /Failed to load resource/);
