@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { App } from '@/App';
 import { phoneServices } from '@/lib/device/phone';
 import type { Services } from '@/lib/services';
+import { baselines } from './baselines';
 import { browserServices } from './browser';
 import { expose } from './controls';
 import { emulated, emulatedFirebase, signInAs } from './emulated';
@@ -24,7 +25,7 @@ const services: Services = {
   media: localMediaStore(device),
 };
 
-expose({ emulated, router, services, signInAs, switches });
+expose({ baselines, emulated, router, services, signInAs, switches });
 
 registerRootComponent(() => (
   <DevFrame>

@@ -1,22 +1,16 @@
-import { deleteApp, initializeApp } from 'firebase/app';
-import { connectAuthEmulator, getAuth, signInWithEmailAndPassword, signOut } from 'firebase/auth';
-import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/functions';
-import { CALLABLE_NAME, FUNCTIONS_REGION } from '@/core/api/endpoint';
-import { TEST_PASSWORD } from '@/dev/demo/people';
-import { LOOPBACK, PROJECT_ID } from '@/dev/ports';
+import { signOut } from 'firebase/auth';
+import { httpsCallable } from 'firebase/functions';
+import { CALLABLE_NAME } from '@/core/api/endpoint';
+import { PROJECT_ID } from '@/dev/ports';
 import { openWorld } from '@/dev/scenario/emulated';
 import { newId } from '@/dev/scenario/person';
-import { TEST_PORTS } from '@/test/emulators';
+import { connectFirebaseClient } from '@/test/support/firebaseClient';
 import { refusal } from '@/test/support/world';
 
 const world = openWorld(PROJECT_ID);
-const clientApp = initializeApp({ projectId: PROJECT_ID, apiKey: 'demo' });
-const auth = getAuth(clientApp);
-const functions = getFunctions(clientApp, FUNCTIONS_REGION);
-connectAuthEmulator(auth, `http://${LOOPBACK}:${TEST_PORTS.auth}`, { disableWarnings: true });
-connectFunctionsEmulator(functions, LOOPBACK, TEST_PORTS.functions);
-const callApi = async (request) => (await httpsCallable(functions, CALLABLE_NAME)(request)).data;
+const callApi = async (request) => (await httpsCallable(client.functions, CALLABLE_NAME)(request)).data;
 
+let client;
 let ada;
 let group;
 let addExpenseRequest;
@@ -32,9 +26,10 @@ beforeEach(async () => {
   };
   const input = { id: newId(), mark: { deviceId: 'phone', number: 1 }, at: 1, currency: 'EUR', command };
   addExpenseRequest = { name: 'command', input };
-  await signInWithEmailAndPassword(auth, ada.email, TEST_PASSWORD);
+  client = await connectFirebaseClient(ada);
 });
-afterAll(() => Promise.all([world.close(), deleteApp(clientApp)]));
+afterEach(() => client.close());
+afterAll(() => world.close());
 
 test('the deployed function takes the actor from the token', async () => {
   await callApi(addExpenseRequest);
@@ -42,13 +37,13 @@ test('the deployed function takes the actor from the token', async () => {
 });
 
 test('a signed-out caller is rejected', async () => {
-  await signOut(auth);
+  await signOut(client.auth);
   await expect(callApi(addExpenseRequest)).rejects.toMatchObject({ code: 'functions/unauthenticated' });
 });
 
 test('a caller with an unverified e-mail address is refused', async () => {
   await world.auth.updateUser(ada.userId, { emailVerified: false });
-  await auth.currentUser.getIdToken(true);
+  await client.auth.currentUser.getIdToken(true);
   expect(await callApi(addExpenseRequest)).toEqual(refusal('unverified'));
 });
 
