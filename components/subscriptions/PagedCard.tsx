@@ -15,7 +15,9 @@ interface Props<T> {
 /** Renders the first rows of `items` in a card, with a button that appends the next page. */
 export function PagedCard<T>({ items, renderItem }: Props<T>) {
   const { t } = useTranslation();
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const [rowLimit, setRowLimit] = useState(INITIAL_ROW_COUNT);
+  // The button is as tall as a row, so it never replaces a single one.
+  const rowCount = items.length === rowLimit + 1 ? items.length : rowLimit;
   const nextPageSize = Math.min(PAGE_SIZE, items.length - rowCount);
   return (
     <Card divided>
@@ -25,7 +27,7 @@ export function PagedCard<T>({ items, renderItem }: Props<T>) {
           small
           variant="plain"
           label={t('subscriptions.showMore', { rowCount: nextPageSize })}
-          onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+          onPress={() => setRowLimit(rowLimit + PAGE_SIZE)}
         />
       )}
     </Card>

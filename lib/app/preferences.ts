@@ -1,5 +1,6 @@
 import type { Locale } from '@/core/locale';
 import type { Theme } from '@/core/model/user';
+import type { SortOrder } from '@/core/subscriptions/sorting';
 
 /** An account whose sign-in the server ended. Its offline copy and outbox are still on the device. */
 export interface ExpiredAccount {
@@ -26,6 +27,7 @@ export interface Preferences {
   authenticatedAt: number | null;
   expiredAccount: ExpiredAccount | null;
   appLockEnabled: boolean;
+  subscriptionSort: SortOrder;
 }
 
 export const firstPreferences = (locale: Locale): Preferences => ({
@@ -39,4 +41,5 @@ export const firstPreferences = (locale: Locale): Preferences => ({
   authenticatedAt: null,
   expiredAccount: null,
   appLockEnabled: false,
+  subscriptionSort: 'nextDue',
 });

@@ -203,7 +203,7 @@ export const subscriptions: Texts['subscriptions'] = {
     dueFirst_other: '{{count}} cobros ya han vencido y se añaden igualmente.',
   },
   calendar: {
-    title: 'Calendario de cobros',
+    title: 'Calendario',
     monthBills: 'Cobros del mes',
     fullMonth: 'Todo el mes',
     billed: 'Cobrado',

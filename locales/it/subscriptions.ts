@@ -203,7 +203,7 @@ export const subscriptions: Texts['subscriptions'] = {
     dueFirst_other: '{{count}} addebiti sono già maturati e vengono aggiunti comunque.',
   },
   calendar: {
-    title: 'Calendario addebiti',
+    title: 'Calendario',
     monthBills: 'Addebiti del mese',
     fullMonth: 'Tutto il mese',
     billed: 'Addebitato',

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { CalendarGrid, MonthStepper } from '@/components/ui/CalendarGrid';
 import { Card, CardSlice } from '@/components/ui/Card';
 import { Hero } from '@/components/ui/Hero';
 import { IconTile } from '@/components/ui/Icon';
+import { List } from '@/components/ui/List';
 import { Row } from '@/components/ui/Row';
 import { Screen, useScrollProps } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
@@ -111,7 +111,7 @@ export function CalendarScreen() {
       <Hero title={t('subscriptions.calendar.title')} actions={todayButton}>
         <CurrencyFigures entries={figureEntries} />
       </Hero>
-      <FlashList
+      <List
         {...scrollProps}
         data={listedBills}
         keyExtractor={({ expenseId }) => expenseId}

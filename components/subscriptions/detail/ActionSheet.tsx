@@ -3,15 +3,10 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useFormat } from '@/components/ui/useFormat';
 import type { BillingState } from '@/core/model/subscription';
 import { listUnbilledDays, resumeBilling, skipNextCycle } from '@/core/subscriptions/state';
-import type { SubscriptionProps } from '../createSubscriptionRoute';
-import { ACTION_ICONS, type ActionName, type SubscriptionActions } from './useSubscriptionActions';
+import { ACTION_ICONS, type ActionName, type SubscriptionActionProps } from './useSubscriptionActions';
 
 /** Asks to confirm `actions.requestedAction`, and lists its consequences. */
-export function ActionSheet({
-  ledger,
-  subscription,
-  actions,
-}: SubscriptionProps & { actions: SubscriptionActions }) {
+export function ActionSheet({ ledger, subscription, actions }: SubscriptionActionProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const { requestedAction, billedState, today, ownerName } = actions;

@@ -77,7 +77,6 @@ function BilledCycleRow({ ledger, expense }: { ledger: Ledger; expense: Expense 
   const { currency } = ledger.group;
   return (
     <Row
-      chevron
       testID="billed-cycle"
       leading={<IconTile name="checkmark" tone="good" size={32} />}
       title={format.day(expense.date, 'medium')}

@@ -4,16 +4,11 @@ import { Notice } from '@/components/ui/Notice';
 import { useFormat } from '@/components/ui/useFormat';
 import { hasBillablePeople } from '@/core/subscriptions/billing';
 import { getRestorableDay, getStatus } from '@/core/subscriptions/state';
-import type { SubscriptionProps } from '../createSubscriptionRoute';
 import { openEditForm } from '../navigation';
-import type { SubscriptionActions } from './useSubscriptionActions';
+import type { SubscriptionActionProps } from './useSubscriptionActions';
 
 /** Explains a skipped cycle, a pause or an end, with the owner's way to reverse it. */
-export function StatusNotice({
-  ledger,
-  subscription,
-  actions,
-}: SubscriptionProps & { actions: SubscriptionActions }) {
+export function StatusNotice({ ledger, subscription, actions }: SubscriptionActionProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const status = getStatus(subscription, actions.today);

@@ -92,3 +92,7 @@ export function useSubscriptionActions({ ledger, subscription }: SubscriptionPro
 }
 
 export type SubscriptionActions = ReturnType<typeof useSubscriptionActions>;
+
+export interface SubscriptionActionProps extends SubscriptionProps {
+  actions: SubscriptionActions;
+}

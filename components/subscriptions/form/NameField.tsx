@@ -45,7 +45,7 @@ export function NameField({ name, error, autoFocus, onChange }: Props) {
       />
       {isCatalogueOpen && (
         <Sheet title={t('subscriptions.catalogue.title')} onClose={() => setCatalogueOpen(false)}>
-          <ServiceCatalogue query="" onSelect={handleServiceSelect} />
+          <ServiceCatalogue onSelect={handleServiceSelect} />
         </Sheet>
       )}
     </>

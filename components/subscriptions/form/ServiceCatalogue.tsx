@@ -4,24 +4,21 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
 import { groupBy } from '@/core/collections';
-import { searchServices } from '@/core/subscriptions/catalogue';
+import { SERVICES } from '@/core/subscriptions/catalogue';
 import { ServiceTile } from '../ServiceTile';
 
-interface Props {
-  query: string;
-  onSelect(name: string): void;
-}
+const SERVICES_BY_CATEGORY = [...groupBy(SERVICES, ({ category }) => category)];
 
-/** Renders the catalogue services that match `query`, as one grid per category. */
-export function ServiceCatalogue({ query, onSelect }: Props) {
+/** Renders every catalogue service, as one grid per category. */
+export function ServiceCatalogue({ onSelect }: { onSelect(name: string): void }) {
   const { t } = useTranslation();
-  return [...groupBy(searchServices(query), ({ category }) => category)].map(([category, services]) => (
+  return SERVICES_BY_CATEGORY.map(([category, services]) => (
     <Section key={category} title={t(`subscriptions.catalogue.${category}`)}>
       <Card className="flex-row flex-wrap p-1.5">
         {services.map(({ name }) => (
-          <Touch key={name} onPress={() => onSelect(name)} className="w-1/4 items-center gap-1.5 px-0.5 py-2">
+          <Touch key={name} onPress={() => onSelect(name)} className="w-1/3 items-center gap-1.5 px-0.5 py-2">
             <ServiceTile name={name} size={46} />
-            <Text variant="small" maxFontSizeMultiplier={1.1} className="text-center">
+            <Text variant="small" maxFontSizeMultiplier={1.4} className="text-center">
               {name}
             </Text>
           </Touch>

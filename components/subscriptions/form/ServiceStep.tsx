@@ -6,6 +6,7 @@ import { Hero } from '@/components/ui/Hero';
 import { IconTile } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Body, Screen } from '@/components/ui/Screen';
+import { searchServices } from '@/core/subscriptions/catalogue';
 import { ServiceTile } from '../ServiceTile';
 import { ServiceCatalogue } from './ServiceCatalogue';
 
@@ -14,6 +15,16 @@ export function ServiceStep({ onSelect }: { onSelect(name: string): void }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const typedName = query.trim();
+  const renderResult = (name: string, title: string) => (
+    <Row
+      key={title}
+      chevron
+      leading={<ServiceTile name={name} />}
+      title={title}
+      onPress={() => onSelect(name)}
+    />
+  );
+
   return (
     <Screen>
       <Hero nav="close" title={t('subscriptions.add')}>
@@ -26,20 +37,25 @@ export function ServiceStep({ onSelect }: { onSelect(name: string): void }) {
         />
       </Hero>
       <Body>
-        <Card>
-          <Row
-            chevron
-            leading={typedName ? <ServiceTile name={typedName} /> : <IconTile name="create-outline" />}
-            title={
-              typedName
-                ? t('subscriptions.catalogue.useName', { name: typedName })
-                : t('subscriptions.catalogue.custom')
-            }
-            subtitle={typedName ? undefined : t('subscriptions.catalogue.customHint')}
-            onPress={() => onSelect(typedName)}
-          />
-        </Card>
-        <ServiceCatalogue query={query} onSelect={onSelect} />
+        {typedName === '' ? (
+          <>
+            <Card>
+              <Row
+                chevron
+                leading={<IconTile name="create-outline" />}
+                title={t('subscriptions.catalogue.custom')}
+                subtitle={t('subscriptions.catalogue.customHint')}
+                onPress={() => onSelect('')}
+              />
+            </Card>
+            <ServiceCatalogue onSelect={onSelect} />
+          </>
+        ) : (
+          <Card divided>
+            {searchServices(typedName).map(({ name }) => renderResult(name, name))}
+            {renderResult(typedName, t('subscriptions.catalogue.useName', { name: typedName }))}
+          </Card>
+        )}
       </Body>
     </Screen>
   );

@@ -38,24 +38,26 @@ export function SubscriptionCard({ ledger, subscription }: { ledger: Ledger; sub
           <View className="flex-row items-center gap-2.5">
             <ServiceTile name={name} size={40} />
             <View className="flex-1">
-              <Text variant="strong" numberOfLines={2}>
-                {name}
-              </Text>
-              <Text variant="caption" ink="muted" numberOfLines={2}>
-                {t(`subscriptions.cycle.${cycle}`)} · {describePayer(subscription, people, t)}
-              </Text>
-            </View>
-            <View className="max-w-[45%] items-end">
-              <Text variant="heading" numeric className="text-right">
-                {format.money(amountMinor, currency)}
-              </Text>
-              {participantIds.length > 1 && (
-                <Text variant="caption" ink="muted" className="text-right">
-                  {t(isEvenSplit ? 'subscriptions.card.each' : 'subscriptions.card.aboutEach', {
-                    amount: format.money(Math.round(amountMinor / participantIds.length), currency),
-                  })}
+              <View className="flex-row items-center gap-2.5">
+                <Text variant="strong" numberOfLines={2} className="flex-1">
+                  {name}
                 </Text>
-              )}
+                <Text variant="heading" numeric>
+                  {format.money(amountMinor, currency)}
+                </Text>
+              </View>
+              <View className="flex-row flex-wrap justify-between gap-x-2.5">
+                <Text variant="caption" ink="muted" numberOfLines={1} className="max-w-full">
+                  {t(`subscriptions.cycle.${cycle}`)} · {describePayer(subscription, people, t)}
+                </Text>
+                {participantIds.length > 1 && (
+                  <Text variant="caption" ink="muted">
+                    {t(isEvenSplit ? 'subscriptions.card.each' : 'subscriptions.card.aboutEach', {
+                      amount: format.money(Math.round(amountMinor / participantIds.length), currency),
+                    })}
+                  </Text>
+                )}
+              </View>
             </View>
           </View>
           <View className="flex-row items-center gap-2">

@@ -1,14 +1,15 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { List } from '@/components/ui/List';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { useScrollProps } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useFormat } from '@/components/ui/useFormat';
 import { SORT_ORDERS, sortSubscriptions, type SortOrder } from '@/core/subscriptions/sorting';
 import { getStatus, type SubscriptionStatus } from '@/core/subscriptions/state';
+import { usePreference, useRuntime } from '@/lib/app/hooks';
 import type { Ledger } from '@/lib/sync/ledger';
 import { SubscriptionCard } from './SubscriptionCard';
 
@@ -27,7 +28,8 @@ export function SubscriptionList({ ledgers, status, sectionTitle, header, footer
   const { t } = useTranslation();
   const { today } = useFormat();
   const scrollProps = useScrollProps({ floatingButton });
-  const [sortOrder, setSortOrder] = useState<SortOrder>('nextDue');
+  const { preferences } = useRuntime();
+  const sortOrder = usePreference('subscriptionSort');
   const [isSortSheetOpen, setSortSheetOpen] = useState(false);
 
   const items = ledgers.flatMap((ledger) =>
@@ -41,7 +43,7 @@ export function SubscriptionList({ ledgers, status, sectionTitle, header, footer
 
   return (
     <>
-      <FlashList
+      <List
         key={status}
         {...scrollProps}
         data={items}
@@ -70,7 +72,7 @@ export function SubscriptionList({ ledgers, status, sectionTitle, header, footer
           title={t('subscriptions.sort.title')}
           options={SORT_ORDERS.map((id) => ({ id, title: t(`subscriptions.sort.${id}`) }))}
           selected={sortOrder}
-          onSelect={setSortOrder}
+          onSelect={(subscriptionSort) => preferences.setState({ subscriptionSort })}
           onClose={() => setSortSheetOpen(false)}
         />
       )}
