@@ -70,3 +70,20 @@ test('any pattern of runs, missed days and crashes bills the same expenses as on
     { numRuns: 40 },
   );
 }, 60_000);
+
+test('a run at the scheduled hour reads no subscription that is not due', async () => {
+  const { world, anna, ben, subscriptions } = await createSubscriptionWorld('2032-01-25');
+  const due = await subscriptions.add(anna, { startDate: '2032-01-26' });
+  await subscriptions.add(anna, { startDate: '2032-01-27' });
+  await subscriptions.pause(ben, (await subscriptions.add(ben, { startDate: '2032-01-26' })).id);
+  const readSpies = [jest.spyOn(world.database, 'query'), jest.spyOn(world.database, 'getAll')];
+
+  await runBillingJob(world.server, { time: Date.parse('2032-01-26T09:00:00Z') });
+
+  const reads = await Promise.all(readSpies.flatMap((spy) => spy.mock.results.map(({ value }) => value)));
+  const subscriptionPaths = reads
+    .flat()
+    .map(({ path }) => path)
+    .filter((path) => path.startsWith('subscriptions/'));
+  expect(new Set(subscriptionPaths)).toEqual(new Set([`subscriptions/${due.id}`]));
+});
