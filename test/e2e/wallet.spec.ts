@@ -143,6 +143,7 @@ test('search results list the most used card first', async ({ world, open }) => 
   await field(page, 'Search cards').fill('shop');
   await expect(getCardTiles(page)).toContainText(['Bookshop', 'Pet shop']);
   await getCardTile(page, 'Pet shop').click();
+  await expect.poll(() => rawStorage(page)).toContain('wallet/usage');
   await button(page, 'Close').click();
   await expect(getCardTiles(page)).toHaveText([/Pet shop/, /Bookshop/]);
 });

@@ -12,6 +12,9 @@ import { CardHeader } from './CardHeader';
 import { CheckoutCode } from './CheckoutCode';
 import { useCheckoutMode } from './useCheckoutMode';
 
+/** Recording a use reorders the wallet, so it waits until the code is drawn and the transition has ended. */
+const RECORD_USE_DELAY_MS = 600;
+
 export function CardDisplayScreen() {
   const { cardId } = useLocalSearchParams<{ cardId: string }>();
   const { cards, isLoaded } = useWallet();
@@ -24,10 +27,12 @@ function CardDisplay({ card }: { card: LoyaltyCard }) {
   const { bottom } = useSafeAreaInsets();
   useCheckoutMode();
 
+  // The keyboard of the wallet's search field would cover the code.
+  useEffect(() => Keyboard.dismiss(), []);
+
   useEffect(() => {
-    wallet.recordUse(card.id);
-    // The keyboard of the wallet's search field would cover the code.
-    Keyboard.dismiss();
+    const timer = setTimeout(() => wallet.recordUse(card.id), RECORD_USE_DELAY_MS);
+    return () => clearTimeout(timer);
   }, [wallet, card.id]);
 
   return (
