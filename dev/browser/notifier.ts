@@ -4,7 +4,6 @@ import { expose } from '../controls';
 
 const PERMISSION_KEY = 'dev/notificationPermission';
 const LAUNCH_KEY = 'dev/launchNotification';
-const BANNER_DURATION_MS = 8000;
 const BANNER_STYLE = `
   position: fixed; top: 10px; left: 50%; transform: translateX(-50%); z-index: 10000;
   width: min(420px, 100vw - 20px); padding: 12px 16px; border: 0; border-radius: 18px;
@@ -22,10 +21,11 @@ export async function requestBrowserPermission(): Promise<boolean> {
   return getPermission() === 'granted';
 }
 
-/** Shows each notification as a clickable banner at the top of the page. */
+/** Shows each notification as a clickable banner at the top of the page, until the next click anywhere. */
 export function browserNotifier(): Notifier {
   const tapHandlers = new Set<(data: unknown) => void>();
   let banner: HTMLElement | undefined;
+  document.addEventListener('click', () => banner?.remove(), { capture: true });
 
   expose({
     notifier: {
@@ -40,11 +40,7 @@ export function browserNotifier(): Notifier {
     element.dataset.testid = 'notification';
     element.textContent = `${message.title}\n${message.body}`;
     element.style.cssText = BANNER_STYLE;
-    element.onclick = () => {
-      element.remove();
-      tapHandlers.forEach((handler) => handler(message));
-    };
-    setTimeout(() => element.remove(), BANNER_DURATION_MS);
+    element.onclick = () => tapHandlers.forEach((handler) => handler(message));
     return element;
   }
 

@@ -1,13 +1,23 @@
 import { buildOwnPayoutsCommand, SAMPLE_IBANS } from '@/dev/demo/payouts';
 import { expect, test } from './support/fixtures';
-import { button, field, heading, text } from './support/phone';
+import { enableNotifications, getNotification, listReceivedPushes } from './support/notifications';
+import { button, field, go, heading, text } from './support/phone';
 import { createDebt, getMethodRadio, getNet, readClipboard } from './support/settle';
 
-test('check 8: A settles 20.00 with B by IBAN, and both balances are 0', async ({ world, open }) => {
+test('check 8: A settles 20.00 with B by IBAN, both balances are 0 and B is notified', async ({
+  world,
+  open,
+}) => {
   const { anna, bruno, group, balancesPath } = await createDebt(world);
   await bruno.run(buildOwnPayoutsCommand({ iban: SAMPLE_IBANS.DE }));
-  const annaPage = await open(anna, { path: balancesPath });
-  const brunoPage = await open(bruno, { path: balancesPath });
+  const [annaPage, brunoPage] = await Promise.all(
+    [anna, bruno].map(async (person) => {
+      const page = await open(person);
+      await enableNotifications(page, world, person);
+      await go(page, balancesPath);
+      return page;
+    }),
+  );
 
   await test.step('Anna owes Bruno 20.00', async () => {
     await expect(getNet(brunoPage, 'Anna')).toHaveText('−€20.00');
@@ -30,5 +40,16 @@ test('check 8: A settles 20.00 with B by IBAN, and both balances are 0', async (
       await expect(heading(page, 'All settled')).toBeVisible();
     }
     expect(await group.rows('settlements')).toMatchObject([{ amountMinor: 2000, method: 'iban' }]);
+  });
+
+  await test.step('Bruno receives a push and Anna does not', async () => {
+    await expect(getNotification(brunoPage)).toHaveText('🏠 Flat Anna paid you €20.00 Bank transfer');
+    expect(await listReceivedPushes(annaPage)).toEqual([]);
+  });
+
+  await test.step('tapping it opens the payment', async () => {
+    const [settlement] = await group.rows('settlements');
+    await getNotification(brunoPage).click();
+    await expect(brunoPage).toHaveURL(`/groups/${group.id}/payments/${settlement.id}`);
   });
 });
