@@ -24,7 +24,9 @@ export function buildExpense(
   const title = normaliseLine(description.title) || EMPTY_TITLE;
   const note = title.length > LIMITS.title ? `${title}\n${description.note}` : description.note;
   return {
-    ...description,
+    date: description.date,
+    category: description.category,
+    refund: description.refund,
     title: truncateText(title, LIMITS.title),
     note: truncateText(note, LIMITS.note),
     amountMinor: sum(shares.map((share) => share.amountMinor)),

@@ -9,6 +9,7 @@ export type ImportErrorCode =
   | 'invalidExpense'
   | 'invalidParticipant'
   | 'tooManyRows'
+  | 'rowTooLong'
   | 'tooManyPeople'
   | 'noEntries'
   | 'truncatedFile'

@@ -93,6 +93,7 @@ export const imports = {
     invalidExpense: 'Expense number {{row}} lacks a valid title, date, amount, payer or split.',
     invalidParticipant: 'Person number {{row}} has no name, or is listed twice.',
     tooManyRows: 'It has more than 20,000 rows.',
+    rowTooLong: 'Row {{row}} has more than 20,000 characters.',
     tooManyPeople: 'It has more than 200 people.',
     noEntries: 'It holds no expenses or payments.',
     truncatedFile:

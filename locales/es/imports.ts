@@ -95,6 +95,7 @@ export const imports: Texts['imports'] = {
     invalidExpense: 'Al gasto número {{row}} le falta un título, fecha, importe, pagador o reparto válido.',
     invalidParticipant: 'La persona número {{row}} no tiene nombre o aparece dos veces.',
     tooManyRows: 'Tiene más de 20.000 filas.',
+    rowTooLong: 'La fila {{row}} tiene más de 20.000 caracteres.',
     tooManyPeople: 'Tiene más de 200 personas.',
     noEntries: 'No contiene gastos ni pagos.',
     truncatedFile:

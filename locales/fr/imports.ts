@@ -96,6 +96,7 @@ export const imports: Texts['imports'] = {
     invalidExpense: 'La dépense n° {{row}} n’a pas de titre, date, montant, payeur ou répartition valide.',
     invalidParticipant: 'La personne n° {{row}} n’a pas de nom, ou figure deux fois.',
     tooManyRows: 'Il compte plus de 20 000 lignes.',
+    rowTooLong: 'La ligne {{row}} compte plus de 20 000 caractères.',
     tooManyPeople: 'Il compte plus de 200 personnes.',
     noEntries: 'Il ne contient ni dépense ni paiement.',
     truncatedFile:

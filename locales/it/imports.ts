@@ -99,6 +99,7 @@ export const imports: Texts['imports'] = {
       'Alla spesa numero {{row}} manca un titolo, una data, un importo, un pagante o una divisione valida.',
     invalidParticipant: 'La persona numero {{row}} non ha un nome o compare due volte.',
     tooManyRows: 'Ha più di 20.000 righe.',
+    rowTooLong: 'La riga {{row}} ha più di 20.000 caratteri.',
     tooManyPeople: 'Ha più di 200 persone.',
     noEntries: 'Non contiene spese né pagamenti.',
     truncatedFile:

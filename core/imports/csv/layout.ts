@@ -42,6 +42,7 @@ export function detectLayout({ header, rows }: CsvTable): CsvLayout {
   );
 
   const names = personColumnIndexes.map((index) => normaliseLine(unescapeFormulas(getCell(header, index))));
+  if (names.length > LIMITS.people) throw new ImportException('tooManyPeople');
   if (names.includes('')) throw new ImportException('missingName', header.number);
 
   const amountCells = rows.flatMap((row) => [row.cost, ...getPersonCells(row, { personColumnIndexes })]);

@@ -23,7 +23,7 @@ const isTotalRow = (row: CsvRow) => row.category === '' && row.cost === '' && ro
 function assertComplete(dataRows: readonly CsvRow[], layout: CsvLayout, lastRowNumber?: number): void {
   const totalCurrencies = new Set(dataRows.filter(isTotalRow).map((row) => row.currency));
   const lastCellCount = dataRows.at(-1)?.trailingCells.length ?? 0;
-  if (totalCurrencies.size === 0 || layout.personColumnIndexes.some((index) => index >= lastCellCount)) {
+  if (totalCurrencies.size === 0 || lastCellCount <= (layout.personColumnIndexes.at(-1) ?? Infinity)) {
     throw new ImportException('truncatedFile', lastRowNumber);
   }
   const uncheckedRow = dataRows.find((row) => !totalCurrencies.has(row.currency));
@@ -46,7 +46,10 @@ function assertTotalsMatch(totalRow: CsvRow, layout: CsvLayout, entries: readonl
 export function parseCsv(text: string, { dateOrder }: ImportOptions): ParsedFile {
   const table = parseTable(text);
   const layout = detectLayout(table);
-  if (layout.names.length === 0) throw new ImportException('unknownFormat');
+  const hasExpectedColumns =
+    layout.names.length > 0 && table.rows.some((row) => /^[A-Z]{3}$/.test(row.currency));
+  // A single incomplete row is reported as a truncated file below.
+  if (!hasExpectedColumns && table.rows.length > 1) throw new ImportException('unknownFormat');
 
   const dataRows = table.rows.filter((row) => !isAnnotationRow(row, layout));
   const entryRows = dataRows.filter((row) => !isTotalRow(row));

@@ -4,8 +4,14 @@ import type { Feature } from '../feature';
 import { serveBeginImport } from './begin';
 import { deleteAccountImports, deleteStaging, deleteStagingJob } from './cleanup';
 import { servePublishImport } from './publish';
-import { buildRecordQuery } from './records';
+import { buildRecordQuery, type ImportRecord } from './records';
 import { serveStageImportChunk } from './stage';
+
+/** Omits the `groupId` of an unpublished import, which is secret. */
+const getExportableFields = (record: ImportRecord) =>
+  record.status === 'staging'
+    ? { status: record.status, manifest: record.manifest }
+    : { status: record.status, groupId: record.groupId };
 
 export const imports: Feature = {
   endpoints: [serveBeginImport, serveStageImportChunk, servePublishImport],
@@ -15,7 +21,8 @@ export const imports: Feature = {
     await deleteAll(server.db, buildRecordQuery({ groupId }));
   },
   eraseAccount: deleteAccountImports,
-  exportAccount: async ({ db }, userId) => ({
-    imports: await new Work(db).query(buildRecordQuery({ userId })),
-  }),
+  async exportAccount({ db }, userId) {
+    const records = await new Work(db).query(buildRecordQuery({ userId }));
+    return { imports: records.map(getExportableFields) };
+  },
 };
