@@ -16,7 +16,7 @@ import type { Participant } from '@/core/model/group';
 import { netOf, personOf } from '@/core/people/roster';
 import { buildStatement } from '@/core/statements/statement';
 import type { Ledger } from '@/lib/sync/ledger';
-import { HeroAmount } from './HeroAmount';
+import { FittedAmount } from '@/components/ui/FittedAmount';
 import { StatementHeader } from './StatementHeader';
 import { StatementRow } from './StatementRow';
 
@@ -51,7 +51,10 @@ function StatementHero({ ledger, person }: Props) {
           <Text variant="caption" ink="hero-muted">
             {t(`balances.statement.${isMine ? 'mine' : 'theirs'}.${position}`)}
           </Text>
-          <HeroAmount amount={format.money(Math.abs(net), ledger.group.currency)} ink={heroBalanceInk(net)} />
+          <FittedAmount
+            amount={format.money(Math.abs(net), ledger.group.currency)}
+            ink={heroBalanceInk(net)}
+          />
         </View>
         <Avatar person={person} size={48} />
       </View>

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { People } from '@/components/common/usePeople';
 import type { RowProps } from '@/components/ui/Row';
+import { describeMethod } from '@/components/settle/describeMethod';
 import type { Format } from '@/components/ui/useFormat';
 import { signOf } from '@/core/balances/nets';
 import { daysBetween } from '@/core/days/day';
@@ -48,7 +49,7 @@ function describeSettlement(settlement: Settlement, context: Context): RowTexts 
   const names = { from: people.name(fromParticipantId), to: people.name(toParticipantId) };
   return {
     title: t(`expenses.row.payment.${getPaymentDirection(settlement, people)}`, names),
-    subtitle: `${t(`common.method.${settlement.method}`)} · ${formatRowDay(settlement, context)}`,
+    subtitle: `${describeMethod(settlement, t)} · ${formatRowDay(settlement, context)}`,
     value: format.money(settlement.amountMinor, currency),
     valueInk: 'good',
     status: t('expenses.row.payment.status'),

@@ -13,7 +13,7 @@ import { useFormat } from '@/components/ui/useFormat';
 import { getBalanceStatus } from '@/core/groups/positions';
 import { activePeople, netOf } from '@/core/people/roster';
 import type { Ledger } from '@/lib/sync/ledger';
-import { FittedAmount } from './FittedAmount';
+import { FittedAmount } from '@/components/ui/FittedAmount';
 
 /** The group's name, the user's net balance and the links to search, receipts and settings. */
 export function GroupHeader({ ledger, children }: { ledger: Ledger; children: ReactNode }) {
@@ -47,7 +47,7 @@ export function GroupHeader({ ledger, children }: { ledger: Ledger; children: Re
             </Text>
             {pendingIds.has(group.id) && <PendingPill />}
           </View>
-          <FittedAmount amount={amount} preferredSize={34} ink={heroBalanceInk(net)} />
+          <FittedAmount amount={amount} ink={heroBalanceInk(net)} />
         </View>
         <Touch
           aria-label={t('common.people', { count: people.length })}

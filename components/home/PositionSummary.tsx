@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FittedAmount } from '@/components/groups/FittedAmount';
+import { FittedAmount } from '@/components/ui/FittedAmount';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Donut } from '@/components/ui/Donut';
 import { Text } from '@/components/ui/Text';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EntryHistory } from '@/components/activity/EntryHistory';
-import { HeroAmount } from '@/components/balances/HeroAmount';
+import { FittedAmount } from '@/components/ui/FittedAmount';
 import { Missing } from '@/components/common/Missing';
 import { PendingPill } from '@/components/common/PendingPill';
 import { useOutcome } from '@/components/common/useOutcome';
@@ -21,6 +21,7 @@ import type { Settlement } from '@/core/model/settlement';
 import { ownerOf } from '@/core/people/roster';
 import { useSession } from '@/lib/session/hooks';
 import type { Ledger } from '@/lib/sync/ledger';
+import { describeMethod } from './describeMethod';
 import { MethodTile } from './MethodTile';
 import { Parties } from './Parties';
 import { SuggestRemovalFooter, UndoPaymentFooter } from './PaymentActions';
@@ -57,7 +58,7 @@ export function PaymentScreen({ ledger }: { ledger: Ledger }) {
     <Screen>
       <Hero title={t('settle.detail.title')} actions={ledger.pendingIds.has(settlementId) && <PendingPill />}>
         <View accessible>
-          <HeroAmount amount={amount} ink="white" />
+          <FittedAmount amount={amount} ink="white" />
           <Text variant="caption" ink="hero-muted" numberOfLines={1}>
             {group.name}
           </Text>
@@ -73,7 +74,7 @@ export function PaymentScreen({ ledger }: { ledger: Ledger }) {
           />
           <Row
             leading={<MethodTile method={settlement.method} />}
-            title={t(`common.method.${settlement.method}`)}
+            title={describeMethod(settlement, t)}
             subtitle={format.day(settlement.date, 'long')}
           />
         </Card>

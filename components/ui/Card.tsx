@@ -25,6 +25,9 @@ export function Card({ divided, className = '', children, ...props }: CardProps)
 
 /** One row's slice of a card, for a long list that draws its rows one by one. */
 export function CardSlice({ first, last, children }: { first: boolean; last: boolean; children: ReactNode }) {
-  const ends = `${first ? 'rounded-t-card border-t' : ''} ${last ? 'rounded-b-card' : ''}`;
-  return <View className={`overflow-hidden border-x border-b border-line bg-card ${ends}`}>{children}</View>;
+  // The negative margin offsets the top border, because FlashList ignores a height change of one pixel.
+  const edgeClasses = `${first ? '-mt-px rounded-t-card border-t' : ''} ${last ? 'rounded-b-card' : ''}`;
+  return (
+    <View className={`overflow-hidden border-x border-b border-line bg-card ${edgeClasses}`}>{children}</View>
+  );
 }

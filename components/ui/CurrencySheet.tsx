@@ -1,13 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { unique } from '@/core/collections';
 import { CURRENCIES } from '@/core/money/currency';
 import { OptionSheet } from './OptionSheet';
 
-const COMMON = ['EUR', 'GBP', 'USD', 'CHF'];
-const rank = (code: string) => (COMMON.includes(code) ? COMMON.indexOf(code) : COMMON.length);
-
-const OPTIONS = [...CURRENCIES]
-  .sort((a, b) => rank(a.code) - rank(b.code))
-  .map(({ code, name }) => ({ id: code, title: code, subtitle: name }));
+const PINNED_CODES = ['EUR', 'GBP', 'USD', 'CHF'];
+const ORDERED_CODES = unique([...PINNED_CODES, ...CURRENCIES.map(({ code }) => code)]);
 
 interface Props {
   selected: string | null;
@@ -17,5 +14,7 @@ interface Props {
 
 export function CurrencySheet(props: Props) {
   const { t } = useTranslation();
-  return <OptionSheet title={t('common.currency')} options={OPTIONS} {...props} />;
+  const namesByCode: Record<string, string> = t('currencies', { returnObjects: true });
+  const options = ORDERED_CODES.map((code) => ({ id: code, title: code, subtitle: namesByCode[code] }));
+  return <OptionSheet title={t('common.currency')} options={options} {...props} />;
 }

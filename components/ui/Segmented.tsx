@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Text } from './Text';
 import { Touch } from './Touch';
@@ -16,8 +17,18 @@ interface Props<T> {
 
 /** A few views or modes side by side. They scroll sideways when the text is too large to fit. */
 export function Segmented<T extends string>({ options, value, onChange, onHero }: Props<T>) {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const isLastSelected = options.at(-1)?.value === value;
+
+  // At the maximum text scale only the last segment overflows.
+  useEffect(() => {
+    if (isLastSelected) scrollViewRef.current?.scrollToEnd();
+    else scrollViewRef.current?.scrollTo({ x: 0 });
+  }, [isLastSelected]);
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}

@@ -1,4 +1,4 @@
-import { createContext, use, useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,8 +26,13 @@ export function Sheet({ title, onClose, bare, tall, footer, children }: SheetPro
   const { top, bottom } = useSafeAreaInsets();
   const isDeferred = use(SheetsDeferredContext);
   // A presented sheet stays presented, because hiding a Modal unmounts its content.
-  const [isPresented, setIsPresented] = useState(!isDeferred);
-  if (!isPresented && !isDeferred) setIsPresented(true);
+  const [isPresented, setIsPresented] = useState(false);
+  useEffect(() => {
+    if (isDeferred) return;
+    // iOS drops a Modal that is presented in the frame in which another one is dismissed.
+    const frameId = requestAnimationFrame(() => setIsPresented(true));
+    return () => cancelAnimationFrame(frameId);
+  }, [isDeferred]);
 
   return (
     <Modal

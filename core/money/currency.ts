@@ -21,14 +21,12 @@ const SYMBOLS: Record<string, string> = {
 
 export interface Currency {
   code: string;
-  /** The English name in ISO 4217. */
-  name: string;
   decimals: 0 | 2;
 }
 
 export const CURRENCIES: readonly Currency[] = data
   .filter(({ code }) => !NOT_MONEY.test(code))
-  .map(({ code, currency, digits }) => ({ code, name: currency, decimals: digits === 0 ? 0 : 2 }));
+  .map(({ code, digits }) => ({ code, decimals: digits === 0 ? 0 : 2 }));
 
 const byCode = new Map(CURRENCIES.map((currency) => [currency.code, currency]));
 

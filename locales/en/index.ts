@@ -4,6 +4,7 @@ import { attention } from './attention';
 import { auth } from './auth';
 import { balances } from './balances';
 import { common } from './common';
+import { currencies } from './currencies';
 import { expenseForm } from './expenseForm';
 import { expenses } from './expenses';
 import { groups } from './groups';
@@ -29,6 +30,7 @@ export const en = {
   auth,
   balances,
   common,
+  currencies,
   expenseForm,
   expenses,
   groups,

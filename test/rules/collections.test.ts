@@ -59,6 +59,12 @@ const COLLECTIONS = {
   jobs: SERVER_ONLY,
   externalPayouts: SERVER_ONLY,
   reminders: SERVER_ONLY,
+  receipts: SERVER_ONLY,
+  imports: SERVER_ONLY,
+  importChunks: SERVER_ONLY,
+  inviteAttempts: SERVER_ONLY,
+  pushLog: SERVER_ONLY,
+  purchases: SERVER_ONLY,
 };
 
 const { listAllowedRoles, seedDocuments } = setUpRulesProject(

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { MAX_TEXT_SCALE, Text } from '@/components/ui/Text';
-import type { Ink } from '@/components/ui/tones';
+import { MAX_TEXT_SCALE, Text } from './Text';
+import type { Ink } from './tones';
 
 /** An upper bound on the mean character width of a formatted amount in Inter Bold, relative to the font size. */
 const CHARACTER_WIDTH_RATIO = 0.66;
@@ -10,13 +10,13 @@ const LINE_HEIGHT_RATIO = 1.25;
 interface Props {
   amount: string;
   /** The font size where there is room, before the device's text scale. */
-  preferredSize: number;
+  preferredSize?: number;
   ink: Ink;
   className?: string;
 }
 
 /** A formatted amount on one line, scaled down to its parent's width so that no digit is truncated or wrapped. */
-export function FittedAmount({ amount, preferredSize, ink, className }: Props) {
+export function FittedAmount({ amount, preferredSize = 34, ink, className }: Props) {
   const { fontScale, width: windowWidth } = useWindowDimensions();
   const [width, setWidth] = useState(0);
   const scaledSize = preferredSize * Math.min(fontScale, MAX_TEXT_SCALE);
