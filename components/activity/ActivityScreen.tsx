@@ -6,7 +6,6 @@ import { AwaitingSuggestions } from '@/components/suggestions/AwaitingSuggestion
 import { Button } from '@/components/ui/Button';
 import { CardSlice } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Hero } from '@/components/ui/Hero';
 import { List } from '@/components/ui/List';
 import { Screen, useScrollProps } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
@@ -14,7 +13,7 @@ import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useFormat } from '@/components/ui/useFormat';
 import type { ActivityTopic } from '@/core/activity/topic';
 import { useLedgers, useOffline } from '@/lib/session/hooks';
-import { GroupFilter, TopicFilter } from './FeedFilters';
+import { FeedHeader } from './FeedHeader';
 import { FeedRow } from './FeedRow';
 import { ShowOlderButton } from './ShowOlderButton';
 import { useFeed, type FeedItem } from './useFeed';
@@ -64,7 +63,6 @@ function EmptyFeed({ isLoading, isFiltered }: { isLoading: boolean; isFiltered: 
 }
 
 export function ActivityScreen() {
-  const { t } = useTranslation();
   const scrollProps = useScrollProps();
   const allLedgers = useLedgers();
   const [topic, setTopic] = useState<ActivityTopic | null>(null);
@@ -76,16 +74,14 @@ export function ActivityScreen() {
   );
   const { items, isLoading, hasOlder } = useFeed(ledgers, topic);
 
-  const groupFilter = allLedgers.length > 1 && (
-    <View className="max-w-[40%]">
-      <GroupFilter selected={selectedLedger ? groupId : null} onSelect={setGroupId} />
-    </View>
-  );
   return (
     <Screen>
-      <Hero title={t('activity.title')} actions={groupFilter}>
-        <TopicFilter selected={topic} onSelect={setTopic} />
-      </Hero>
+      <FeedHeader
+        group={selectedLedger?.group}
+        topic={topic}
+        onGroupChange={setGroupId}
+        onTopicChange={setTopic}
+      />
       <List
         {...scrollProps}
         key={`${groupId}/${topic}`}

@@ -9,7 +9,6 @@ export const activity = {
   moreChanges_one: 'and {{count}} more change',
   moreChanges_other: 'and {{count}} more changes',
   change: '{{label}}: was {{before}}, now {{after}}',
-  allGroups: 'All groups',
   filter: {
     all: 'All',
     expenses: 'Expenses',

@@ -11,7 +11,6 @@ export const activity: Texts['activity'] = {
   moreChanges_one: 'y {{count}} cambio más',
   moreChanges_other: 'y {{count}} cambios más',
   change: '{{label}}: antes {{before}}, ahora {{after}}',
-  allGroups: 'Todos los grupos',
   filter: {
     all: 'Todo',
     expenses: 'Gastos',

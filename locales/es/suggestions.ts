@@ -8,8 +8,8 @@ export const suggestions: Texts['suggestions'] = {
   acceptAnyway: 'Aceptar de todos modos',
   status: {
     request: 'Solicitud',
-    declined: 'Rechazado',
-    outdated: 'Desactualizado',
+    declined: 'Rechazada',
+    outdated: 'Desactualizada',
   },
   hint: {
     waiting: 'A la espera de que {{owner}} responda.',

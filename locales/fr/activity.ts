@@ -7,11 +7,10 @@ export const activity: Texts['activity'] = {
   unread: 'Nouveau',
   history: 'Historique',
   historyOffline: 'Les modifications antérieures s’afficheront une fois en ligne.',
-  showOlder: 'Voir plus ancien',
+  showOlder: 'Voir les précédentes',
   moreChanges_one: 'et {{count}} autre modification',
   moreChanges_other: 'et {{count}} autres modifications',
   change: '{{label}} : avant {{before}}, maintenant {{after}}',
-  allGroups: 'Tous les groupes',
   filter: {
     all: 'Tout',
     expenses: 'Dépenses',

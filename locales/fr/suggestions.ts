@@ -5,11 +5,11 @@ export const suggestions: Texts['suggestions'] = {
   accept: 'Accepter',
   decline: 'Refuser',
   withdraw: 'Retirer',
-  acceptAnyway: 'Accepter finalement',
+  acceptAnyway: 'Accepter quand même',
   status: {
     request: 'Demande',
-    declined: 'Refusé',
-    outdated: 'Plus à jour',
+    declined: 'Refusée',
+    outdated: 'Obsolète',
   },
   hint: {
     waiting: '{{owner}} n’a pas encore répondu.',

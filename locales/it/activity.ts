@@ -11,7 +11,6 @@ export const activity: Texts['activity'] = {
   moreChanges_one: 'e {{count}} altra modifica',
   moreChanges_other: 'e altre {{count}} modifiche',
   change: '{{label}}: prima {{before}}, ora {{after}}',
-  allGroups: 'Tutti i gruppi',
   filter: {
     all: 'Tutto',
     expenses: 'Spese',

@@ -1,7 +1,7 @@
 import type { Texts } from '../en';
 
 export const suggestions: Texts['suggestions'] = {
-  waitingForYou: 'In attesa di te',
+  waitingForYou: 'Attendono la tua risposta',
   accept: 'Accetta',
   decline: 'Rifiuta',
   withdraw: 'Ritira',

@@ -43,7 +43,7 @@ const scrollToTop = (locator) => locator.evaluate((element) => element.scrollInt
 tour('activity', async ({ world, open, shot, t }) => {
   const { giulia, marco, lea, flat, dinner, rent } = await createHistory(world);
   const page = await open(giulia);
-  await getPrimer(page).scrollIntoViewIfNeeded();
+  await scrollToTop(getPrimer(page));
   await button(page, new RegExp(`^${t('activity.title')}, `)).waitFor({ state: 'attached' });
   await shot(page, 'primer');
 
@@ -59,7 +59,7 @@ tour('activity', async ({ world, open, shot, t }) => {
   await getSuggestionCard(page).waitFor();
   await shot(page, 'waiting');
 
-  await button(page, t('activity.allGroups')).click();
+  await button(page, t('common.chooseGroup')).click();
   await page.getByRole('radio', { name: 'Lisbon weekend' }).click();
   await page.getByRole('checkbox', { name: t('activity.filter.settlements') }).click();
   await shot(page, 'no-matches');
