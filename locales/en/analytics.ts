@@ -1,1 +1,101 @@
-export const analytics = {};
+export const analytics = {
+  allGroups: 'All groups',
+  chooseMonth: 'Choose a month',
+  monthButton: '{{month}}, choose a month',
+  labelledAmount: '{{label}}: {{amount}}',
+  basis: { group: 'Group spending', share: 'Your share' },
+  total: { group: 'spent', share: 'your share', partial: 'so far' },
+  partialAmount: '{{amount}} so far',
+  incomplete: {
+    title: 'These figures aren’t final',
+    online: 'Your history is still arriving. The charts fill in as it does.',
+    offline: 'Part of your history isn’t on this phone yet. It will arrive when you’re back online.',
+  },
+  categories: { summary: 'Spending by category in {{month}}. Total: {{amount}}.' },
+  trend: { title: '12 months', average: 'Average {{amount}}' },
+  days: {
+    title: 'Day by day',
+    noSpending: 'no spending',
+    empty: 'Nothing was spent on this day.',
+    less: 'Less',
+    more: 'More',
+    refund: 'Refund',
+  },
+  members: {
+    title: 'By member',
+    paid: 'Paid',
+    share: 'Share',
+    summary: '{{name}}: paid {{paid}}, share {{share}}',
+  },
+  list: { title: 'Expenses', clearFilter: 'Clear filter', ofTotal: 'of {{amount}}' },
+  empty: {
+    title: 'Nothing to chart yet',
+    hint: 'Add an expense to see where the money goes, month by month.',
+    noGroupHint: 'Create or join a group, and its spending will show up here.',
+    monthTitle: 'No spending in {{month}}',
+    monthHint: {
+      group: 'No expense is dated in this month. Payments between people don’t count as spending.',
+      share: 'You have no share in any expense of this month.',
+    },
+    showMonth: 'Show {{month}}',
+  },
+  preview: {
+    badge: 'Example',
+    title: 'This is an example',
+    body: 'With Pro, these charts and saving tips are worked out from your own expenses, on your phone.',
+    action: 'See your own with Pro',
+  },
+  tips: {
+    title: 'Insights',
+    detailTitle: 'Insight',
+    waiting: { title: 'Waiting for your history', hint: 'Tips appear once every expense has arrived.' },
+    noBaseline: {
+      title: 'Not enough history yet',
+      hint: 'Tips that compare months need two full earlier months of expenses.',
+    },
+    none: { title: 'Nothing stands out', hint: 'There is no saving to point out for this month.' },
+    expired: {
+      title: 'This tip no longer applies',
+      hint: 'The expenses or subscriptions behind it have changed.',
+    },
+    expenseCount_one: '{{count}} expense',
+    expenseCount_other: '{{count}} expenses',
+    perYear: '{{amount}} a year',
+    saving: 'Save {{amount}} a year',
+    pace: {
+      partial: {
+        above: 'Heading for a pricier month',
+        below: 'Heading for a cheaper month',
+        level: 'On track for a usual month',
+        body: '{{spent}} so far, and the rest estimated from earlier months. An average month comes to {{average}}.',
+        figure: 'About {{amount}} in all',
+      },
+      full: {
+        above: 'A pricier month than usual',
+        below: 'A cheaper month than usual',
+        level: 'A month much like the others',
+        body: 'It came to {{spent}}, against an average of {{average}} in the months before.',
+      },
+    },
+    categorySpike: {
+      title: '{{category}} is {{percent}}% above its average',
+      partial: '{{spent}} up to {{day}}, against {{average}} for the same days of earlier months.',
+    },
+    smallPurchases: {
+      title: 'Small purchases add up',
+      body: '{{purchaseCount}} purchases of {{threshold}} or less from {{from}} to {{to}}. At that rate, {{yearly}} a year.',
+    },
+    duplicateService: {
+      title: 'You pay for {{name}} in {{groupCount}} groups',
+      body: 'Your share in {{group}} is {{rate}}. If one plan is enough, you could leave that one.',
+    },
+    priceRise: {
+      title: 'A price rise on {{name}}',
+      body: 'From {{oldAmount}} to {{newAmount}}, starting {{day}}. That’s {{total}} more a year, and {{share}} of it is yours.',
+    },
+    extraMember: {
+      title: 'One more person on {{name}}',
+      body: 'If the plan has room, splitting it {{personCount}} ways in {{group}} takes your share from {{oldAmount}} to {{rate}}.',
+    },
+  },
+};
