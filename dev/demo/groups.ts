@@ -1,13 +1,21 @@
+import { listMonths } from '@/core/analytics/trend';
 import { compare } from '@/core/collections';
-import { addDays, addMonths, dayInMonth, monthOf } from '@/core/days/day';
+import { addDays, addMonths, dayInMonth, monthOf, type Day, type Month } from '@/core/days/day';
 import type { ExpensePlan, ScenarioGroup } from '../scenario/group';
 import type { Person } from '../scenario/person';
 import { everydayPurchase } from '../scenario/purchases';
-import { seededRandom } from '../scenario/random';
+import { seededRandom, type Random } from '../scenario/random';
 import type { World } from '../scenario/world';
 import { DEMO_PEOPLE } from './people';
 
 const MONTHS_OF_HISTORY = 12;
+const COFFEE_DAYS_AGO = [1, 2, 7, 11, 14, 18, 22, 26];
+const ONE_OFF_EXPENSES: readonly (ExpensePlan & { monthsAgo: number; dayOfMonth: number })[] = [
+  { monthsAgo: 9, dayOfMonth: 13, title: 'Washing machine', category: 'shopping', amountMinor: 42_900 },
+  { monthsAgo: 6, dayOfMonth: 19, title: 'Sofa', category: 'shopping', amountMinor: 69_900 },
+  { monthsAgo: 3, dayOfMonth: 27, title: 'Plumber', category: 'other', amountMinor: 24_000 },
+  { monthsAgo: 0, dayOfMonth: 1, title: 'Concert tickets', category: 'entertainment', amountMinor: 12_800 },
+];
 
 export interface Demo {
   world: World;
@@ -20,19 +28,72 @@ export interface Demo {
   trip: ScenarioGroup;
 }
 
-/** A flat with a year of history and a weekend away. Sam is in no group, as a new user would be. */
+type Flatmates = readonly [giulia: Person, marco: Person, lea: Person];
+type DatedPlan = ExpensePlan & { owner: Person; date: Day };
+
+function planMonth(flatmates: Flatmates, month: Month, random: Random): DatedPlan[] {
+  const [giulia, marco, lea] = flatmates;
+  const firstDay = dayInMonth(month, 1);
+  return [
+    { owner: giulia, date: firstDay, title: 'Rent', category: 'rent', amountMinor: 146_000 },
+    // Gives entertainment a baseline from the first day, so that its tip can appear on any day.
+    {
+      owner: lea,
+      date: firstDay,
+      title: 'Cinema',
+      category: 'entertainment',
+      amountMinor: random.between(2800, 4000),
+    },
+    {
+      owner: marco,
+      date: dayInMonth(month, 4),
+      title: 'Electricity',
+      category: 'utilities',
+      amountMinor: random.between(8400, 19_200),
+    },
+    ...Array.from({ length: 8 }, (_, index) => ({
+      owner: random.pick(flatmates),
+      date: dayInMonth(month, 2 + 3 * index + random.below(4)),
+      ...everydayPurchase(random),
+    })),
+  ];
+}
+
+/** Returns the flat's expenses up to `today`, oldest first. */
+function planFlatHistory(flatmates: Flatmates, today: Day): DatedPlan[] {
+  const random = seededRandom(7);
+  const months = listMonths(monthOf(today), MONTHS_OF_HISTORY + 1);
+  const regularPlans = months.flatMap((month) => planMonth(flatmates, month, random));
+  const oneOffPlans = ONE_OFF_EXPENSES.map(({ monthsAgo, dayOfMonth, ...plan }) => ({
+    ...plan,
+    owner: random.pick(flatmates),
+    date: dayInMonth(addMonths(monthOf(today), -monthsAgo), dayOfMonth),
+  }));
+  const coffeePlans = COFFEE_DAYS_AGO.map<DatedPlan>((daysAgo) => ({
+    owner: random.pick(flatmates),
+    date: addDays(today, -daysAgo),
+    title: 'Coffee',
+    category: 'food',
+    amountMinor: 10 * random.between(48, 96),
+  }));
+  return [...regularPlans, ...oneOffPlans, ...coffeePlans]
+    .filter(({ date }) => date <= today)
+    .sort((a, b) => compare(a.date, b.date));
+}
+
+/** Seeds a flat with a year of history and a weekend trip. Sam stays without a group, like a new user. */
 export async function seedGroups(world: World): Promise<Demo> {
   const today = world.today();
   const firstMonth = addMonths(monthOf(today), -MONTHS_OF_HISTORY);
-  const create = ({ name, ...options }: (typeof DEMO_PEOPLE)[number]) => world.person(name, options);
+  const createPerson = ({ name, ...options }: (typeof DEMO_PEOPLE)[number]) => world.person(name, options);
 
   world.travelTo(`${firstMonth}-01`);
   const [first, second, third, fourth] = DEMO_PEOPLE;
   const [giulia, marco, lea] = await Promise.all([
-    create(first),
-    create(second),
-    create(third),
-    create(fourth),
+    createPerson(first),
+    createPerson(second),
+    createPerson(third),
+    createPerson(fourth),
   ]);
   const flat = await world.group(giulia, {
     name: 'Casa Navigli',
@@ -41,31 +102,10 @@ export async function seedGroups(world: World): Promise<Demo> {
     externals: ['Pablo'],
   });
 
-  const random = seededRandom(7);
-  for (let month = firstMonth; month <= monthOf(today); month = addMonths(month, 1)) {
-    const on = (date: number) => dayInMonth(month, date);
-    const plans: (ExpensePlan & { by: Person; date: string })[] = [
-      { by: giulia, date: on(1), title: 'Rent', category: 'rent', amountMinor: 146_000 },
-      {
-        by: marco,
-        date: on(4),
-        title: 'Electricity',
-        category: 'utilities',
-        amountMinor: random.between(8400, 13_200),
-      },
-      ...Array.from({ length: 9 }, (_, i) => ({
-        by: random.pick([giulia, marco, lea]),
-        date: on(1 + 3 * i + random.below(3)),
-        ...everydayPurchase(random),
-      })),
-    ];
-    for (const { by, ...plan } of plans
-      .filter(({ date }) => date <= today)
-      .sort((a, b) => compare(a.date, b.date))) {
-      world.travelTo(plan.date);
-      await flat.addExpense(by, plan);
-      if (plan.category === 'rent') await flat.settleAll(giulia);
-    }
+  for (const { owner, ...plan } of planFlatHistory([giulia, marco, lea], today)) {
+    world.travelTo(plan.date);
+    await flat.addExpense(owner, plan);
+    if (plan.category === 'rent') await flat.settleAll(giulia);
   }
 
   world.travelTo(addDays(today, -6));
