@@ -20,6 +20,7 @@ const device = withSwitches(Platform.OS === 'web' ? browserServices() : phoneSer
 const services: Services = {
   ...device,
   firebase: emulatedFirebase,
+  operator: { name: 'Example Ltd', address: '1 Example Street, Milan, Italy', email: 'privacy@example.com' },
   billing: localBilling(device),
   push: localPush(device),
   media: localMediaStore(device),

@@ -1,3 +1,4 @@
+import type { Operator } from '@/core/privacy/operator';
 import type { Billing } from './billing/billing';
 import type { Biometrics } from './device/biometrics';
 import type { Display } from './device/display';
@@ -27,6 +28,7 @@ export interface DeviceServices {
 /** All that an entry point hands to the app. Without one of the last three, its feature says it is unavailable. */
 export interface Services extends DeviceServices {
   firebase: FirebaseSetup;
+  operator: Operator;
   billing?: Billing;
   push?: Push;
   media?: MediaStore;

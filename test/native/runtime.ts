@@ -20,6 +20,7 @@ const faultFreeScheduler = {
 const services = {
   ...phoneServices,
   files: { list: async () => [], read: async () => null },
+  operator: { name: 'Example Ltd', address: '1 Example Street, Milan, Italy', email: 'privacy@example.com' },
   firebase: { options: {}, linkOrigin: 'https://example.com' },
 };
 

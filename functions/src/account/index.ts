@@ -1,4 +1,9 @@
 import type { Feature } from '../feature';
+import { serveAccountExport, serveEntryExport } from './dataExport';
+import { eraseAccountJob, serveDeleteAccount } from './deletion';
 import { serveOpenAccount } from './open';
 
-export const account: Feature = { endpoints: [serveOpenAccount] };
+export const account: Feature = {
+  endpoints: [serveOpenAccount, serveAccountExport, serveEntryExport, serveDeleteAccount],
+  jobs: [eraseAccountJob],
+};
