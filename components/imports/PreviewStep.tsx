@@ -13,6 +13,7 @@ import { FileCard } from './FileCard';
 import { CurrencyQuestion, CurrencySelection, DateOrderQuestion } from './FileQuestions';
 import { PeopleSection } from './PeopleSection';
 import { PlanLimits } from './PlanLimits';
+import { SkippedRows } from './SkippedRows';
 import type { ImportFile } from './useImportFile';
 import type { ImportForm } from './useImportForm';
 
@@ -32,6 +33,15 @@ export function PreviewStep({ file, form, onPickFile, onChangeOptions, onSubmit 
   const isOffline = useOffline();
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { groupFields, selection, missingInput, blockingGate } = form;
+  const buildFigure = (key: 'people' | 'expenses' | 'payments', count: number) => ({
+    value: String(count),
+    label: t(`imports.preview.${key}`, { count }),
+  });
+  const figures = [
+    buildFigure('people', file.summary.people.length),
+    buildFigure('expenses', selection.expenseCount),
+    buildFigure('payments', selection.paymentCount),
+  ];
 
   function submitImport() {
     Keyboard.dismiss();
@@ -43,13 +53,7 @@ export function PreviewStep({ file, form, onPickFile, onChangeOptions, onSubmit 
   return (
     <>
       <Hero nav="close" title={t('imports.title')}>
-        <HeroFigures
-          figures={[
-            { value: String(file.summary.people.length), label: t('imports.preview.people') },
-            { value: String(selection.expenseCount), label: t('imports.preview.expenses') },
-            { value: String(selection.paymentCount), label: t('imports.preview.payments') },
-          ]}
-        />
+        <HeroFigures figures={figures} />
       </Hero>
       <Body>
         <Field
@@ -59,6 +63,7 @@ export function PreviewStep({ file, form, onPickFile, onChangeOptions, onSubmit 
           value={groupFields.fields.name}
           onChangeText={(name) => groupFields.updateFields({ name })}
         />
+        <SkippedRows rows={file.summary.skippedRows} />
         <CurrencySelection file={file} form={form} />
         <PlanLimits form={form} />
         <DateOrderQuestion file={file} onChange={onChangeOptions} />
@@ -69,7 +74,7 @@ export function PreviewStep({ file, form, onPickFile, onChangeOptions, onSubmit 
           selfIndex={form.selfIndex}
           onSelect={form.setSelfIndex}
         />
-        <FileCard file={file} selection={selection} onPickFile={onPickFile} />
+        <FileCard fileName={file.name} selection={selection} onPickFile={onPickFile} />
       </Body>
       <Footer>
         {isOffline && <FieldError text={t('refusals.offline')} ink="muted" />}

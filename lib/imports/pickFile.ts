@@ -21,7 +21,7 @@ function decodeFile(name: string, bytes: Uint8Array): Result<PickedFile, ImportE
 export async function pickImportFile(files: Files): Promise<Result<PickedFile, ImportError> | null> {
   try {
     // No `type` filter: Android providers report a CSV under many MIME types, including `application/octet-stream`.
-    const asset = (await getDocumentAsync({ base64: false })).assets?.[0];
+    const asset = (await getDocumentAsync({ copyToCacheDirectory: true, base64: false })).assets?.[0];
     if (!asset) return null;
     if ((asset.size ?? 0) > LIMITS.importBytes) {
       await files.removeTemporary(asset.uri);

@@ -77,6 +77,30 @@ test('ambiguous dates are imported in the order that the user selects', async ({
   await expect(button(page, /Crêpes/)).toContainText(/4\sMar/);
 });
 
+test('a Spliit file without a currency code is imported in the selected currency', async ({
+  world,
+  open,
+}) => {
+  const expense = {
+    expenseDate: '2026-02-01T00:00:00.000Z',
+    title: 'Tea',
+    amount: 450,
+    paidById: 'Anna',
+    paidFor: [{ participantId: 'Ben', shares: 100 }],
+    isReimbursement: false,
+    splitMode: 'EVENLY',
+  };
+  const participants = ['Anna', 'Ben'].map((name) => ({ id: name, name }));
+  const page = await open(await world.person('Anna'), { path: '/import' });
+  await pickFile(page, JSON.stringify({ name: 'Hut trip', participants, expenses: [expense] }));
+
+  await button(page, /^Currency/).click();
+  await getRadio(page, /^GBP/).click();
+  await importAndOpenGroup(page);
+
+  await expect(getGroupBalance(page)).toHaveText('You are owed£4.50');
+});
+
 test('a history over the free limit can be imported as opening balances', async ({ world, open }) => {
   const page = await open(await world.person('Anna'), { path: '/import' });
   await pickFile(page, generateSplitwiseCsv(31));

@@ -52,7 +52,7 @@ tour('imports', async ({ world, open, shot, t }) => {
   await page.getByRole('radio', { name: t('imports.preview.dayFirst') }).click();
   await shot(page, 'questions');
 
-  await text(page, t('imports.skipped.hint')).scrollIntoViewIfNeeded();
+  await text(page, t('imports.preview.totalsMatch')).scrollIntoViewIfNeeded();
   await shot(page, 'two-currencies');
   await text(page, t('imports.skipped.hint')).click();
   await shot(page, 'skipped-rows');
