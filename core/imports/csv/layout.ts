@@ -12,19 +12,18 @@ import type { CsvRow, CsvTable } from './table';
 export interface CsvLayout {
   names: string[];
   personColumnIndexes: number[];
-  /** The index of the first detail column, or null in a Splitwise file. */
-  detailStartIndex: number | null;
+  /** The index of each detail column, or null in a Splitwise file. */
+  detailIndexes: Record<keyof DetailCells, number> | null;
   decimalSeparator: DecimalSeparator | null;
 }
 
 const findDetailColumn = createTermLookup(DETAIL_COLUMNS);
 
-function findDetailStartIndex(columnNames: readonly string[]): number | null {
+/** Takes the last match, because a person's column can have the same name and precedes the details. */
+function findDetailIndexes(columnNames: readonly string[]): CsvLayout['detailIndexes'] {
   const keys = columnNames.map(findDetailColumn);
-  const startIndex = keys.findIndex((_, index) =>
-    DETAIL_COLUMNS.every((column, offset) => keys[index + offset] === column),
-  );
-  return startIndex < 0 ? null : startIndex;
+  if (!DETAIL_COLUMNS.every((column) => keys.includes(column))) return null;
+  return recordOf(DETAIL_COLUMNS, (column) => keys.lastIndexOf(column));
 }
 
 const getCell = (row: CsvRow, columnIndex: number) => row.trailingCells[columnIndex] ?? '';
@@ -36,10 +35,10 @@ export function detectLayout({ header, rows }: CsvTable): CsvLayout {
     throw new ImportException('tooManyPeople');
   }
   const columnNames = header.trailingCells.slice(0, maxColumnCount);
-  const detailStartIndex = findDetailStartIndex(columnNames);
-  const personColumnIndexes = [...columnNames.slice(0, detailStartIndex ?? undefined).keys()].filter(
-    (index) => rows.some((row) => isAmountCell(getCell(row, index), row.currency)),
-  );
+  const detailIndexes = findDetailIndexes(columnNames);
+  const personColumnIndexes = [...columnNames.keys()]
+    .filter((index) => !Object.values(detailIndexes ?? {}).includes(index))
+    .filter((index) => rows.some((row) => isAmountCell(getCell(row, index), row.currency)));
 
   const names = personColumnIndexes.map((index) => normaliseLine(unescapeFormulas(getCell(header, index))));
   if (names.length > LIMITS.people) throw new ImportException('tooManyPeople');
@@ -49,7 +48,7 @@ export function detectLayout({ header, rows }: CsvTable): CsvLayout {
   return {
     names,
     personColumnIndexes,
-    detailStartIndex,
+    detailIndexes,
     decimalSeparator: detectDecimalSeparator(amountCells),
   };
 }
@@ -58,11 +57,9 @@ export const getPersonCells = (row: CsvRow, layout: Pick<CsvLayout, 'personColum
   layout.personColumnIndexes.map((index) => getCell(row, index));
 
 /** Returns null in a Splitwise file. */
-export function getDetailCells(row: CsvRow, { detailStartIndex }: CsvLayout): DetailCells | null {
-  if (detailStartIndex === null) return null;
-  return recordOf(DETAIL_COLUMNS, (column) =>
-    unescapeFormulas(getCell(row, detailStartIndex + DETAIL_COLUMNS.indexOf(column))),
-  );
+export function getDetailCells(row: CsvRow, { detailIndexes }: CsvLayout): DetailCells | null {
+  if (detailIndexes === null) return null;
+  return recordOf(DETAIL_COLUMNS, (column) => unescapeFormulas(getCell(row, detailIndexes[column])));
 }
 
 /** Returns `cell` in minor units of `row.currency`, or throws an `ImportException` that names the row. */

@@ -88,7 +88,7 @@ export function parseCsv(text: string, { dateOrder }: ImportOptions): ParsedFile
   }
 
   return {
-    source: layout.detailStartIndex === null ? 'splitwise' : 'quotino',
+    source: layout.detailIndexes === null ? 'splitwise' : 'quotino',
     groupName: null,
     names: layout.names,
     entriesByCurrency,

@@ -75,7 +75,7 @@ function readSplits(row: CsvRow, layout: CsvLayout, values: RowValues, payerName
   // Quotino leaves the cells of non-participants blank, so its zeros are shares. Splitwise writes 0 for them.
   const personCells = getPersonCells(row, layout);
   const isZeroShare = (id: string) =>
-    layout.detailStartIndex !== null && id !== payerId && personCells[Number(id)] !== '';
+    layout.detailIndexes !== null && id !== payerId && personCells[Number(id)] !== '';
   const shares = balances
     .map(({ id, net }) => buildShare(id, (id === payerId ? amountMinor : 0) - net))
     .filter((share) => share.amountMinor > 0 || isZeroShare(share.participantId));
