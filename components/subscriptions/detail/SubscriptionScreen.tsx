@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { EntryHistory } from '@/components/activity/EntryHistory';
 import { PendingPill } from '@/components/common/PendingPill';
 import { Suggestions } from '@/components/suggestions/Suggestions';
+import { FittedAmount } from '@/components/ui/FittedAmount';
 import { Hero } from '@/components/ui/Hero';
 import { IconButton } from '@/components/ui/IconButton';
 import { Pill } from '@/components/ui/Pill';
@@ -22,8 +23,6 @@ import { ShareList } from './ShareList';
 import { StatusNotice } from './StatusNotice';
 import { useSubscriptionActions } from './useSubscriptionActions';
 
-const MAX_DISPLAY_AMOUNT_LENGTH = 10;
-
 export function SubscriptionScreen(props: SubscriptionProps) {
   const { ledger, subscription } = props;
   const { t } = useTranslation();
@@ -31,7 +30,6 @@ export function SubscriptionScreen(props: SubscriptionProps) {
   const actions = useSubscriptionActions(props);
   const { group } = ledger;
   const { id, name, active } = subscription;
-  const amountText = format.money(subscription.amountMinor, group.currency);
   const editButton = actions.isOwner && (
     <IconButton icon="create-outline" label={t('common.edit')} onPress={() => openEditForm(group.id, id)} />
   );
@@ -42,13 +40,7 @@ export function SubscriptionScreen(props: SubscriptionProps) {
         <View className="flex-row items-center gap-3.5">
           <ServiceTile name={name} size={60} />
           <View className="flex-1">
-            <Text
-              variant={amountText.length > MAX_DISPLAY_AMOUNT_LENGTH ? 'title' : 'display'}
-              ink="white"
-              numeric
-            >
-              {amountText}
-            </Text>
+            <FittedAmount amount={format.money(subscription.amountMinor, group.currency)} ink="white" />
             <Text variant="caption" ink="hero-muted" numberOfLines={2}>
               {t(`subscriptions.perCycle.${subscription.cycle}`)} · {group.name}
             </Text>
