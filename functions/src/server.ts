@@ -10,7 +10,6 @@ import { plans } from './plans';
 import { receipts } from './receipts';
 import { reminders } from './reminders';
 import type { ServerServices } from './services';
-import { subscriptions } from './subscriptions';
 import { support } from './support';
 import { wallet } from './wallet';
 
@@ -23,7 +22,6 @@ export const createServer = (services: ServerServices): Server => ({
     groups,
     payouts,
     reminders,
-    subscriptions,
     wallet,
     receipts,
     notifications,
