@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconTile, type IconName } from '@/components/ui/Icon';
+import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { usePalette } from '@/components/ui/palette';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/components/ui/tones';
-import { BrandTile } from './Brand';
+import { BrandEmblem, IconEmblem } from './Emblem';
 
 interface Props {
   title: string;
@@ -43,24 +43,18 @@ export function AuthScreen({ title, subtitle, icon, tone, onBack, action, footer
         contentContainerClassName="grow gap-6 px-6 pt-1"
         contentContainerStyle={{ paddingBottom: bottom + 16 }}
       >
-        <View className="items-center gap-2">
-          {icon ? (
-            <View className="rounded-[28px] border border-line bg-card p-2">
-              <IconTile name={icon} tone={tone} size={66} />
-            </View>
-          ) : (
-            <BrandTile size={68} />
-          )}
-          <Text role="heading" variant="title" className="pt-2.5 text-center">
+        <View className="grow items-center justify-end gap-2">
+          {icon ? <IconEmblem icon={icon} tone={tone} /> : <BrandEmblem />}
+          <Text role="heading" variant="title" className="pt-1.5 text-center">
             {title}
           </Text>
           {!!subtitle && (
-            <Text ink="muted" className="text-center">
+            <Text ink="muted" className="px-2 text-center">
               {subtitle}
             </Text>
           )}
         </View>
-        <View className="grow gap-3.5">{children}</View>
+        <View className="grow-2 gap-3.5">{children}</View>
         {!!footer && <View className="gap-1">{footer}</View>}
       </ScrollView>
     </Screen>

@@ -22,7 +22,7 @@ export function FirstVisit({ isNew }: { isNew: boolean }) {
   const [typedName, setTypedName] = useState<string>();
 
   if (!isNew) {
-    if (isOffline) return <AccountError code="offline" />;
+    if (isOffline) return <OfflineScreen />;
     return <ProgressScreen title={t('auth.firstVisit.loading')} footer={<SignOutButton />} />;
   }
   const displayName = typedName ?? getSignUpName(runtime);
@@ -51,11 +51,12 @@ function NameForm({ onSubmit }: { onSubmit(name: string): void }) {
   );
 }
 
-/** Calls the idempotent `openAccount` endpoint on mount, on reconnection and on Retry. */
+/** Calls the idempotent `openAccount` endpoint whenever the connection is established, and on Retry. */
 function AccountCreation({ displayName }: { displayName: string }) {
   const { t } = useTranslation();
   const { preferences } = useRuntime();
-  const { remote, clock, connection } = useSession();
+  const { remote, clock } = useSession();
+  const isOffline = useOffline();
   const [errorCode, setErrorCode] = useState<RefusalCode>();
 
   const createAccount = useCallback(() => {
@@ -66,27 +67,34 @@ function AccountCreation({ displayName }: { displayName: string }) {
   }, [preferences, remote, clock, displayName]);
 
   useEffect(() => {
-    void createAccount();
-    return connection.onChance(createAccount);
-  }, [connection, createAccount]);
+    if (!isOffline) void createAccount();
+  }, [isOffline, createAccount]);
 
-  if (errorCode) return <AccountError code={errorCode} onRetry={createAccount} />;
-  return <ProgressScreen title={t('auth.firstVisit.creating')} footer={<SignOutButton />} />;
-}
-
-function AccountError({ code, onRetry }: { code: RefusalCode; onRetry?(): Promise<void> }) {
-  const { t } = useTranslation();
-  const isOffline = code === 'offline';
+  if (isOffline) return <OfflineScreen />;
+  if (!errorCode) return <ProgressScreen title={t('auth.firstVisit.creating')} footer={<SignOutButton />} />;
   return (
     <AuthScreen
-      icon={isOffline ? 'cloud-offline-outline' : 'warning-outline'}
+      icon="warning-outline"
       tone="warn"
-      title={t(isOffline ? 'auth.firstVisit.offlineTitle' : 'auth.firstVisit.failed')}
-      subtitle={isOffline ? t('auth.firstVisit.offlineBody') : t(`refusals.${code}`)}
+      title={t('auth.firstVisit.failed')}
+      subtitle={t(`refusals.${errorCode}`)}
       footer={<SignOutButton />}
     >
-      {onRetry && code !== 'accountGone' && <Button pill label={t('common.retry')} onPress={onRetry} />}
+      {errorCode !== 'accountGone' && <Button pill label={t('common.retry')} onPress={createAccount} />}
     </AuthScreen>
+  );
+}
+
+function OfflineScreen() {
+  const { t } = useTranslation();
+  return (
+    <AuthScreen
+      icon="cloud-offline-outline"
+      tone="warn"
+      title={t('auth.firstVisit.offlineTitle')}
+      subtitle={t('auth.firstVisit.offlineBody')}
+      footer={<SignOutButton />}
+    />
   );
 }
 

@@ -33,7 +33,7 @@ export function SentEmail({ email, sentAt, onResend }: Props) {
   return (
     <>
       <Card className="gap-1 p-4">
-        <Text variant="heading" className="text-center">
+        <Text variant="strong" className="text-center">
           {email}
         </Text>
         <Text variant="caption" ink="muted" className="text-center">

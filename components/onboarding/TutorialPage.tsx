@@ -59,7 +59,7 @@ export function TutorialPage({ topic, index, width, position }: Props) {
           <Demo />
         </Animated.View>
       </View>
-      <View className="min-h-36 gap-2 px-2.5 pt-6">
+      <View className="min-h-36 gap-2 px-2.5 pt-6 pb-2">
         <Text role="heading" variant="title" className="text-center">
           {t(`onboarding.${topic}.title`)}
         </Text>

@@ -53,7 +53,7 @@ export const auth = {
     changeAddress: 'Change it',
   },
   verify: {
-    sent: 'To finish, open the verification link that we sent to:',
+    sent: 'To verify your address and finish signing up, open the link that we sent to:',
     unverifiedTitle: 'Your e-mail isn’t verified yet',
     unverified: 'To sign in, open the verification link for this address, or send a new one.',
     waiting: 'We’ll continue as soon as you open it.',
@@ -88,7 +88,7 @@ export const auth = {
     loading: 'Opening your account…',
     creating: 'Setting up your account…',
     nameTitle: 'What should we call you?',
-    nameBody: 'A first name is enough. You can change it later.',
+    nameBody: 'You can change it later in Settings.',
     offlineTitle: 'Waiting for a connection',
     offlineBody:
       'Quotino needs a connection once to open your account on this phone. It continues when you’re online.',

@@ -28,7 +28,7 @@ export const settings = {
     title: 'Contact support',
     priorityHint: 'Priority with Pro',
     intro: 'Ask a question, report a problem or share an idea.',
-    proIntro: 'You have Pro, so your message goes to the front of the queue.',
+    proIntro: 'You have Pro, so your message gets priority.',
     topic: 'Topic',
     topics: {
       question: 'Question',

@@ -91,7 +91,7 @@ export const auth: Texts['auth'] = {
     loading: 'Abriendo tu cuenta…',
     creating: 'Preparando tu cuenta…',
     nameTitle: '¿Cómo te llamas?',
-    nameBody: 'Basta con el nombre. Podrás cambiarlo después.',
+    nameBody: 'Podrás cambiarlo después en Ajustes.',
     offlineTitle: 'Esperando conexión',
     offlineBody:
       'Hace falta conexión para abrir tu cuenta por primera vez en este móvil. Seguirá cuando estés en línea.',

@@ -93,7 +93,7 @@ export const auth: Texts['auth'] = {
     loading: 'Ouverture de votre compte…',
     creating: 'Préparation de votre compte…',
     nameTitle: 'Comment vous appeler ?',
-    nameBody: 'Un prénom suffit. Vous pourrez le modifier.',
+    nameBody: 'Vous pourrez le modifier dans Réglages.',
     offlineTitle: 'En attente de connexion',
     offlineBody:
       'Une connexion est nécessaire pour ouvrir votre compte une première fois sur ce téléphone. Tout reprendra une fois en ligne.',

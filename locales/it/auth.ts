@@ -90,7 +90,7 @@ export const auth: Texts['auth'] = {
     loading: 'Apertura dell’account…',
     creating: 'Prepariamo il tuo account…',
     nameTitle: 'Come ti chiami?',
-    nameBody: 'Basta il nome. Potrai cambiarlo più avanti.',
+    nameBody: 'Potrai cambiare nome nelle Impostazioni.',
     offlineTitle: 'In attesa di connessione',
     offlineBody:
       'Serve la connessione per aprire l’account la prima volta su questo telefono. Si riprende appena torni online.',
