@@ -1,4 +1,5 @@
 import type { Feature } from '../feature';
+import { hashActivityKeys } from './activity';
 import { trackAttachments } from './attachments';
 import { eraseAccountReceipts, eraseGroupReceipts } from './erase';
 import { deleteReceiptJob } from './lifecycle';
@@ -7,7 +8,7 @@ import { deleteOrphansJob, serveRegistration } from './register';
 
 export const receipts: Feature = {
   endpoints: [serveRegistration],
-  consequences: [trackAttachments],
+  consequences: [trackAttachments, hashActivityKeys],
   jobs: [deleteReceiptJob, deleteOrphansJob],
   eraseGroup: eraseGroupReceipts,
   eraseAccount: eraseAccountReceipts,

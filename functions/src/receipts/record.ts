@@ -27,7 +27,7 @@ export interface ReceiptRecord {
 }
 
 /** A key may contain characters that a document id cannot, so the id is its hash. */
-const getReceiptId = (key: string): string => createHash('sha256').update(key).digest('hex');
+export const getReceiptId = (key: string): string => createHash('sha256').update(key).digest('hex');
 
 export const getReceiptPath = (key: string): string => `receipts/${getReceiptId(key)}`;
 
