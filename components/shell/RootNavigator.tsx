@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { useMemo } from 'react';
 import { useUniwind } from 'uniwind';
+import { AccountDeletionWatcher } from '@/components/privacy/AccountDeletionWatcher';
 import { usePalette } from '@/components/ui/palette';
 import { ToastProvider } from '@/components/ui/Toast';
 import { useIdentity } from '@/lib/app/hooks';
@@ -21,6 +22,7 @@ export function RootNavigator() {
             <Stack.Screen name="(auth)" />
           </Stack.Protected>
         </Stack>
+        <AccountDeletionWatcher />
       </ToastProvider>
     </ThemeProvider>
   );

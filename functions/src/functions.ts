@@ -4,6 +4,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { error as logError } from 'firebase-functions/logger';
 import { setGlobalOptions, type GlobalOptions } from 'firebase-functions/options';
 import { FUNCTIONS_REGION } from '@/core/api/endpoint';
+import { defineAccountStatusFunctions } from './account/status';
 import { accountFunctions } from './account/triggers';
 import { apiFunctions } from './api/callable';
 import { firestoreDatabase } from './db/firestore';
@@ -30,6 +31,7 @@ export function defineFunctions(server: Server, options: GlobalOptions = {}) {
     ...apiFunctions(server),
     ...jobFunctions(server),
     ...accountFunctions(server),
+    ...defineAccountStatusFunctions(server),
     ...notificationFunctions(server),
     ...subscriptionFunctions(server),
   };

@@ -40,6 +40,8 @@ export async function resolveInviteCode(server: Server, userId: string, code: st
   const group = await transact(server.db, async (work) => {
     await work.load([`users/${userId}`, path]);
     await loadUser(work, userId);
+    // Serialises the document's creation with account deletion, which would otherwise miss it.
+    if (!work.peek(path)) await work.guard(`users/${userId}`);
 
     const now = server.now();
     const attempts = work.peek<InviteAttempts>(path) ?? { userId, failedAt: [], revision: 0 };

@@ -32,13 +32,17 @@ export const serveCommands = serve(sendCommand, async (server, { userId }, envel
     await work.load([`users/${userId}`, logPath, ...(command ? likelyReads(server, userId, command) : [])]);
     const scope = { server, work, user: await loadUser(work, userId) };
 
-    // A refusal is remembered too, or a delayed copy could succeed after its sender had discarded it.
-    const earlier = work.peek<LogEntry>(logPath);
-    if (earlier && (earlier.outcome.ok || number <= earlier.number)) return earlier.outcome;
+    // Refusals are logged too, or a delayed duplicate could succeed after its sender had discarded the command.
+    const logEntry = work.peek<LogEntry>(logPath);
+    if (logEntry && (logEntry.outcome.ok || number <= logEntry.number)) return logEntry.outcome;
 
     const applied = command ? applyToGroup(scope, envelope, command) : applyToAccount(scope, envelope);
     const outcome = await applied.then(ok, asFailure);
-    if (!outcome.ok) work.rollBack();
+    if (!outcome.ok) {
+      work.rollBack();
+      // Without the guard, this log entry could be written after a concurrent account deletion has erased the log.
+      await work.guard(`users/${userId}`);
+    }
     work.set<LogEntry>(logPath, { userId, number, outcome });
     return outcome;
   });
