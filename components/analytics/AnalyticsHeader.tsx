@@ -48,7 +48,7 @@ export function AnalyticsHeader({ scope, month, onMonthChange, onSelectionChange
     }));
 
   const groupChip = (
-    <View className="max-w-[62%]">
+    <View className="max-w-[57%]">
       <Chip
         onHero
         opens

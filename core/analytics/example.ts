@@ -59,7 +59,7 @@ export function buildExampleScope(endMonth: Month): Scope {
   const people = NAMES.map((name) => newParticipant({ id: name, groupId: GROUP_ID, userId: name, name }));
   const ledger: SpendingLedger = {
     group: { id: GROUP_ID, name: '', currency: CURRENCY, people },
-    me: { id: NAMES[0] },
+    me: { id: 'viewer' },
     subscriptions: [],
     expenses: listMonths(endMonth, TREND_MONTH_COUNT)
       .flatMap((month, index) => buildMonthExpenses(month, MONTHLY_PERCENTAGES[index]))

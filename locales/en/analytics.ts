@@ -67,14 +67,14 @@ export const analytics = {
         above: 'Heading for a pricier month',
         below: 'Heading for a cheaper month',
         level: 'On track for a usual month',
-        body: '{{spent}} so far, and the rest estimated from earlier months. An average month comes to {{average}}.',
-        figure: 'About {{amount}} in all',
+        body: '{{spent}} so far, and the rest estimated from {{monthCount}} earlier months, which averaged {{average}}.',
+        figure: 'Estimate: {{amount}}',
       },
       full: {
         above: 'A pricier month than usual',
         below: 'A cheaper month than usual',
         level: 'A month much like the others',
-        body: 'It came to {{spent}}, against an average of {{average}} in the months before.',
+        body: 'It came to {{spent}}, against an average of {{average}} over {{monthCount}} earlier months.',
       },
     },
     categorySpike: {

@@ -72,14 +72,14 @@ export const analytics: Texts['analytics'] = {
         above: 'Camino de un mes más caro',
         below: 'Camino de un mes más barato',
         level: 'Camino de un mes normal',
-        body: '{{spent}} hasta hoy, y el resto estimado según los meses anteriores. Un mes medio suma {{average}}.',
-        figure: 'Unos {{amount}} en total',
+        body: '{{spent}} hasta hoy, y el resto estimado según {{monthCount}} meses anteriores, de {{average}} de media.',
+        figure: 'Previsión: {{amount}}',
       },
       full: {
         above: 'Un mes más caro de lo habitual',
         below: 'Un mes más barato de lo habitual',
         level: 'Un mes como los demás',
-        body: '{{spent}} en total, frente a una media de {{average}} en los meses anteriores.',
+        body: '{{spent}} en total, frente a una media de {{average}} en {{monthCount}} meses anteriores.',
       },
     },
     categorySpike: {

@@ -73,14 +73,14 @@ export const analytics: Texts['analytics'] = {
         above: 'Vers un mois plus cher',
         below: 'Vers un mois moins cher',
         level: 'Vers un mois dans la moyenne',
-        body: '{{spent}} à ce jour, le reste étant estimé d’après les mois précédents. Un mois moyen revient à {{average}}.',
-        figure: 'Environ {{amount}} en tout',
+        body: '{{spent}} à ce jour, le reste étant estimé sur {{monthCount}} mois précédents, à {{average}} en moyenne.',
+        figure: 'Estimation : {{amount}}',
       },
       full: {
         above: 'Un mois plus cher que d’habitude',
         below: 'Un mois moins cher que d’habitude',
         level: 'Un mois dans la moyenne',
-        body: '{{spent}} en tout, contre {{average}} en moyenne les mois précédents.',
+        body: '{{spent}} en tout, contre {{average}} en moyenne sur {{monthCount}} mois précédents.',
       },
     },
     categorySpike: {

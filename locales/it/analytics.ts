@@ -5,7 +5,7 @@ export const analytics: Texts['analytics'] = {
   chooseMonth: 'Scegli un mese',
   monthButton: '{{month}}, scegli un mese',
   labelledAmount: '{{label}}: {{amount}}',
-  basis: { group: 'Spese del gruppo', share: 'La tua quota' },
+  basis: { group: 'Spesa totale', share: 'La tua quota' },
   total: { group: 'spesi', share: 'tua quota', partial: 'finora' },
   partialAmount: '{{amount}} finora',
   incomplete: {
@@ -72,14 +72,14 @@ export const analytics: Texts['analytics'] = {
         above: 'Verso un mese più caro',
         below: 'Verso un mese più leggero',
         level: 'Verso un mese nella media',
-        body: '{{spent}} finora, e il resto stimato dai mesi precedenti. Un mese medio arriva a {{average}}.',
-        figure: 'Circa {{amount}} in tutto',
+        body: '{{spent}} finora, e il resto stimato su {{monthCount}} mesi precedenti, costati in media {{average}}.',
+        figure: 'Stima: {{amount}}',
       },
       full: {
         above: 'Un mese più caro del solito',
         below: 'Un mese più leggero del solito',
         level: 'Un mese nella media',
-        body: 'In tutto {{spent}}, contro una media di {{average}} nei mesi precedenti.',
+        body: 'In tutto {{spent}}, contro una media di {{average}} su {{monthCount}} mesi precedenti.',
       },
     },
     categorySpike: {

@@ -1,19 +1,32 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { Donut } from '@/components/ui/Donut';
+import { Donut, type Slice } from '@/components/ui/Donut';
 import { FittedAmount } from '@/components/ui/FittedAmount';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
 import { useFormat } from '@/components/ui/useFormat';
 import type { CategoryTotal } from '@/core/analytics/report';
 import type { Basis } from '@/core/analytics/scope';
+import { sum } from '@/core/collections';
 import type { Category } from '@/core/model/expense';
 import { useTotalFormatter } from '../useTotalFormatter';
 import { LegendDot } from './LegendDot';
 import type { ChartProps } from './types';
 
 const DONUT_SIZE = 132;
+/** Smaller slices are drawn at this fraction of the total, so that they stay visible and tappable. */
+const MIN_SLICE_FRACTION = 0.04;
+
+function buildSlices(categories: readonly CategoryTotal[]): Slice<Category>[] {
+  const positiveTotals = categories.filter(({ totalMinor }) => totalMinor > 0);
+  const minValue = MIN_SLICE_FRACTION * sum(positiveTotals.map(({ totalMinor }) => totalMinor));
+  return positiveTotals.map(({ category, totalMinor }) => ({
+    id: category,
+    value: Math.max(totalMinor, minValue),
+    colour: `chart-${category}`,
+  }));
+}
 
 interface Props extends ChartProps {
   basis: Basis;
@@ -61,11 +74,7 @@ export function CategoryChart({ report, isComplete, basis, selected, onCategoryP
       <View className="py-2">
         <Donut
           size={DONUT_SIZE}
-          slices={categories.map(({ category, totalMinor }) => ({
-            id: category,
-            value: totalMinor,
-            colour: `chart-${category}`,
-          }))}
+          slices={buildSlices(categories)}
           selectedId={selected?.category}
           onSlicePress={onCategoryPress}
         >

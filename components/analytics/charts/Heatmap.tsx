@@ -35,6 +35,7 @@ export function Heatmap({ report, isComplete, selectedDay, onDayPress }: Props) 
 
   function renderDay(day: Day) {
     const total = report.days.get(day);
+    const isSelected = day === selectedDay;
     const heatLevel = total?.heatLevel ?? 0;
     const amount =
       total || !isComplete ? formatTotal(total?.totalMinor ?? 0) : t('analytics.days.noSpending');
@@ -42,12 +43,14 @@ export function Heatmap({ report, isComplete, selectedDay, onDayPress }: Props) 
     return (
       <Touch
         role="checkbox"
-        aria-checked={day === selectedDay}
+        aria-checked={isSelected}
         aria-label={t('analytics.labelledAmount', { label: format.day(day, 'long'), amount })}
         onPress={() => onDayPress(day)}
-        className={`rounded-field border-2 ${day === selectedDay ? 'border-ink' : 'border-transparent'}`}
+        className={`rounded-field border-2 ${isSelected ? 'border-ink' : 'border-transparent'}`}
       >
-        <View className={`min-h-10 items-center justify-center rounded-[10px] ${background}`}>
+        <View
+          className={`min-h-10 items-center justify-center rounded-[10px] ${background} ${isSelected ? 'border-2 border-card' : ''}`}
+        >
           <Text
             variant="small"
             ink={getHeatInk(heatLevel)}

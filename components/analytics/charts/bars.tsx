@@ -37,7 +37,7 @@ export function VerticalBar({ value, maxValue, colour, opacity }: BarProps) {
     return { height, y: COLUMN_HEIGHT - height };
   });
   return (
-    <Svg width="100%" height={COLUMN_HEIGHT}>
+    <Svg pointerEvents="none" width="100%" height={COLUMN_HEIGHT}>
       <AnimatedRect
         animatedProps={animatedProps}
         width="100%"
@@ -54,7 +54,7 @@ export function HorizontalBar({ value, maxValue, colour, opacity }: BarProps) {
   const fraction = useAnimatedFraction(value, maxValue);
   const animatedProps = useAnimatedProps(() => ({ width: `${(100 * fraction.get()).toFixed(2)}%` }));
   return (
-    <Svg width="100%" height={ROW_HEIGHT}>
+    <Svg pointerEvents="none" width="100%" height={ROW_HEIGHT}>
       <Rect width="100%" height={ROW_HEIGHT} rx={ROW_HEIGHT / 2} fill={palette.inset} />
       <AnimatedRect
         animatedProps={animatedProps}

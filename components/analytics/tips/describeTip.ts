@@ -52,6 +52,7 @@ export function describeTip(tip: Tip, context: Context): TipDescription {
 const formatComparison = (tip: PaceTip | CategorySpikeTip, { currency, format }: Context) => ({
   spent: format.money(sumSpending(tip.items), currency),
   average: format.money(tip.averageMinor, currency),
+  monthCount: tip.monthCount,
 });
 
 function describePace(tip: PaceTip, context: Context): TipDescription {

@@ -24,8 +24,17 @@ export function findCategorySpikes(comparison: Comparison): CategorySpikeTip[] {
     const isSpike = references.every((amount) => amount > 0 && spentMinor >= MIN_SPIKE_RATIO * amount);
     const figureMinor = spentMinor - averageMinor;
     if (!isSpike || figureMinor < minExcessMinor) return undefined;
-    const id = `categorySpike-${category}`;
-    return { kind: 'categorySpike', id, figureMinor, category, averageMinor, isPartialMonth, period, items };
+    return {
+      kind: 'categorySpike',
+      id: `categorySpike-${category}`,
+      figureMinor,
+      category,
+      averageMinor,
+      monthCount: baseline.length,
+      isPartialMonth,
+      period,
+      items,
+    };
   }
 
   return CATEGORIES.flatMap((category) => findSpike(category) ?? [])

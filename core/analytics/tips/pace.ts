@@ -38,5 +38,17 @@ export function findPace(comparison: Comparison): PaceTip[] {
     ? sum(CATEGORIES.map((category) => projectCategoryTotal(comparison, category)))
     : sumSpending(items);
   const direction = getDirection(figureMinor, averageMinor);
-  return [{ kind: 'pace', id: 'pace', figureMinor, direction, averageMinor, isPartialMonth, period, items }];
+  return [
+    {
+      kind: 'pace',
+      id: 'pace',
+      figureMinor,
+      direction,
+      averageMinor,
+      monthCount: baseline.length,
+      isPartialMonth,
+      period,
+      items,
+    },
+  ];
 }

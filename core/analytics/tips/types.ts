@@ -25,17 +25,22 @@ interface SpendingTip extends BaseTip {
   items: SpendingItem[];
 }
 
+interface ComparisonTip extends SpendingTip {
+  averageMinor: number;
+  /** The number of months in `averageMinor`. */
+  monthCount: number;
+  isPartialMonth: boolean;
+}
+
 interface SubscriptionTip extends BaseTip {
   /** The subscription that `figureMinor` refers to. */
   subject: JoinedSubscription;
 }
 
 /** `figureMinor` is the excess over `averageMinor`. */
-export interface CategorySpikeTip extends SpendingTip {
+export interface CategorySpikeTip extends ComparisonTip {
   kind: 'categorySpike';
   category: Category;
-  averageMinor: number;
-  isPartialMonth: boolean;
 }
 
 /** `figureMinor` is the total of `items`. */
@@ -46,11 +51,9 @@ export interface SmallPurchasesTip extends SpendingTip {
 }
 
 /** `figureMinor` is the month's total, which is projected while `isPartialMonth`. */
-export interface PaceTip extends SpendingTip {
+export interface PaceTip extends ComparisonTip {
   kind: 'pace';
   direction: 'above' | 'below' | 'level';
-  averageMinor: number;
-  isPartialMonth: boolean;
 }
 
 /** `figureMinor` is the user's yearly share of `subject`. */
