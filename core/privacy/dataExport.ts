@@ -60,24 +60,27 @@ export const exportAccountData = endpoint(
   TIMEOUT_MS,
 ).returning<AccountExport>();
 
+const pageRequestSchema = z.strictObject({
+  collection: z.enum(EXPORT_COLLECTIONS),
+  /** A document id, or null for the first page. An activity id is longer than `idSchema` allows. */
+  cursor: z
+    .string()
+    .regex(/^[A-Za-z0-9][\w-]{0,199}$/)
+    .nullable(),
+});
+export type PageRequest = z.infer<typeof pageRequestSchema>;
+
 export interface EntryPage {
+  collection: ExportCollection;
   /** Can be empty although more pages follow. */
   entries: object[];
   /** Null on the last page. */
   nextCursor: string | null;
 }
 
-/** Returns one page of the documents in `collection` of `groupId` that involve the caller. */
+/** Returns, for each of `requests`, one page of the documents of `groupId` that involve the caller. */
 export const exportGroupEntries = endpoint(
   'account.exportEntries',
-  z.strictObject({
-    groupId: idSchema,
-    collection: z.enum(EXPORT_COLLECTIONS),
-    /** A document id. An activity id is longer than `idSchema` allows. */
-    cursor: z
-      .string()
-      .regex(/^[A-Za-z0-9][\w-]{0,199}$/)
-      .nullable(),
-  }),
+  z.strictObject({ groupId: idSchema, requests: z.array(pageRequestSchema).max(EXPORT_COLLECTIONS.length) }),
   TIMEOUT_MS,
-).returning<EntryPage>();
+).returning<EntryPage[]>();

@@ -1,11 +1,11 @@
+import type { Endpoint } from '@/core/api/endpoint';
+import { recordOf } from '@/core/collections';
 import {
   EXPORT_COLLECTIONS,
   exportAccountData,
   exportGroupEntries,
-  type EntryPage,
-  type ExportCollection,
+  type PageRequest,
 } from '@/core/privacy/dataExport';
-import type { Endpoint } from '@/core/api/endpoint';
 import { Refused } from '@/core/refusal';
 import type { Remote } from '@/lib/remote/remote';
 
@@ -27,27 +27,25 @@ export async function fetchDataExport(
     return result.value;
   }
 
-  async function fetchCollection(groupId: string, collection: ExportCollection) {
-    const entries: object[] = [];
-    let cursor: string | null = null;
-    do {
-      const page: EntryPage = await callEndpoint(exportGroupEntries, { groupId, collection, cursor });
-      entries.push(...page.entries);
-      entryCount += page.entries.length;
+  async function fetchGroupEntries(groupId: string) {
+    const entriesByCollection = recordOf(EXPORT_COLLECTIONS, (): object[] => []);
+    let requests: PageRequest[] = EXPORT_COLLECTIONS.map((collection) => ({ collection, cursor: null }));
+    while (requests.length > 0) {
+      const pages = await callEndpoint(exportGroupEntries, { groupId, requests });
+      requests = [];
+      for (const { collection, entries, nextCursor } of pages) {
+        entriesByCollection[collection].push(...entries);
+        entryCount += entries.length;
+        if (nextCursor !== null) requests.push({ collection, cursor: nextCursor });
+      }
       onProgress?.(entryCount);
-      cursor = page.nextCursor;
-    } while (cursor !== null);
-    return [collection, entries] as const;
+    }
+    return entriesByCollection;
   }
 
   const account = await callEndpoint(exportAccountData, {});
   const groups = [];
-  for (const group of account.groups) {
-    const collections = await Promise.all(
-      EXPORT_COLLECTIONS.map((collection) => fetchCollection(group.id, collection)),
-    );
-    groups.push({ ...group, ...Object.fromEntries(collections) });
-  }
+  for (const group of account.groups) groups.push({ ...group, ...(await fetchGroupEntries(group.id)) });
   return {
     formatVersion: FORMAT_VERSION,
     exportedAt: Date.now(),

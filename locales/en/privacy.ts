@@ -68,7 +68,7 @@ export const privacy = {
     },
     purpose: {
       title: 'Why we use your data',
-      body: 'To provide the service that you signed up for (GDPR article 6(1)(b)), and to keep it secure, which is our legitimate interest (article 6(1)(f)). Your spending analytics are worked out on your phone. We build no profile of you.',
+      body: 'To provide the service that you signed up for (GDPR article 6.1.b), and to keep it secure, which is our legitimate interest (article 6.1.f). Your spending analytics are worked out on your phone. We build no profile of you.',
     },
     retention: {
       title: 'How long we keep it',

@@ -9,6 +9,8 @@ import {
   exportAccountData,
   exportGroupEntries,
   isInvolvedIn,
+  type EntryPage,
+  type PageRequest,
 } from '@/core/privacy/dataExport';
 import { refuse } from '@/core/refusal';
 import { DOCUMENT_ID, type Filter } from '@/core/store/query';
@@ -18,8 +20,8 @@ import { listParticipants } from './participants';
 import { loadUser } from './user';
 
 const MAX_PAGE_SIZE = 500;
-/** Well below a callable's 10 MB response limit, which 500 expenses with 200 shares each can exceed. */
-const MAX_PAGE_BYTES = 4_000_000;
+/** Keeps one page of every collection together below a callable's 10 MB response limit. */
+const MAX_PAGE_BYTES = 1_500_000;
 
 export const serveAccountExport = serve(exportAccountData, async (server, { userId }) => {
   const work = new Work(server.db);
@@ -63,21 +65,34 @@ async function readPage<T extends { id: string }>(
   return { entries, nextCursor: null };
 }
 
-export const serveEntryExport = serve(exportGroupEntries, async ({ db }, { userId }, input) => {
-  const { groupId, collection, cursor } = input;
-  const work = new Work(db);
-  await work.load([`users/${userId}`, `groups/${groupId}`]);
-  await loadUser(work, userId);
-  const group = work.peek<Group>(`groups/${groupId}`) ?? refuse('notMember');
-  const participant = participantOf(group, userId) ?? refuse('notMember');
-
+async function readEntryPage(
+  work: Work,
+  group: Group,
+  participantId: string,
+  { collection, cursor }: PageRequest,
+): Promise<EntryPage> {
   if (collection === 'activity') {
-    return readPage<Activity>(work, collection, ['actorId', '==', participant.id], cursor);
+    return {
+      collection,
+      ...(await readPage<Activity>(work, collection, ['actorId', '==', participantId], cursor)),
+    };
   }
-  const page = await readPage<StoredRow>(work, collection, ['groupId', '==', groupId], cursor);
+  const page = await readPage<StoredRow>(work, collection, ['groupId', '==', group.id], cursor);
   const entries = page.entries
     .filter(isLive<Rows[RowKind]>)
     .map((row) => resolveRow(group, collection, row))
-    .filter((row) => isInvolvedIn(collection, row, participant.id));
-  return { entries, nextCursor: page.nextCursor };
-});
+    .filter((row) => isInvolvedIn(collection, row, participantId));
+  return { collection, entries, nextCursor: page.nextCursor };
+}
+
+export const serveEntryExport = serve(
+  exportGroupEntries,
+  async ({ db }, { userId }, { groupId, requests }) => {
+    const work = new Work(db);
+    await work.load([`users/${userId}`, `groups/${groupId}`]);
+    await loadUser(work, userId);
+    const group = work.peek<Group>(`groups/${groupId}`) ?? refuse('notMember');
+    const participant = participantOf(group, userId) ?? refuse('notMember');
+    return Promise.all(requests.map((request) => readEntryPage(work, group, participant.id, request)));
+  },
+);
