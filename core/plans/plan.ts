@@ -1,12 +1,19 @@
 import type { User } from '@/core/model/user';
 
 export const FREE_LIMITS = { groups: 1, expenses: 30, subscriptions: 2, cards: 1 } as const;
-export type Quota = keyof typeof FREE_LIMITS;
 
+export const QUOTAS = ['groups', 'expenses', 'subscriptions', 'cards'] as const;
+export type Quota = (typeof QUOTAS)[number];
+
+export const GATES = [...QUOTAS, 'receipts', 'analytics'] as const;
 /** Why the Paywall opens. */
-export type Gate = Quota | 'receipts' | 'analytics';
+export type Gate = (typeof GATES)[number];
 
-export const isPro = (user: Pick<User, 'plan' | 'proUntil'>, now: number): boolean =>
+export type PlanStatus = Pick<User, 'plan' | 'proUntil'>;
+
+export const isQuota = (name: string): name is Quota => QUOTAS.some((quota) => quota === name);
+
+export const isPro = (user: PlanStatus, now: number): boolean =>
   user.plan === 'pro' && user.proUntil !== null && user.proUntil > now;
 
 export const fitsFreePlan = (quota: Quota, used: number, adding = 1): boolean =>

@@ -5,11 +5,19 @@ export interface StorePlan {
   currency: string;
 }
 
-/** Sells Pro through the app store. A proof means nothing until the server has verified it. */
+/** Evidence of a store subscription. `proof` grants nothing until the server has verified it. */
+export interface Entitlement {
+  proof: string;
+}
+
+/** Sells Pro through the app store. Every method rejects if the store fails or is unreachable. */
 export interface Billing {
+  /** Returns the plans on sale, priced in the currency of the store account. */
   getPlans(): Promise<StorePlan[]>;
-  /** Null if the person cancelled. */
-  purchase(planId: string): Promise<{ proof: string } | null>;
-  restore(): Promise<{ proof: string } | null>;
-  getEntitlement(): Promise<{ proof: string } | null>;
+  /** Shows the store's payment sheet for `planId`. Resolves to null if the user cancels. */
+  purchase(planId: string): Promise<Entitlement | null>;
+  /** Fetches the store account's active subscription, or null. It may prompt for the store's sign-in. */
+  restore(): Promise<Entitlement | null>;
+  /** Returns the active subscription known to this device, or null. It never prompts. */
+  getEntitlement(): Promise<Entitlement | null>;
 }
