@@ -47,7 +47,7 @@ export function TrendChart({ trend: { bars, averageMinor }, report, isComplete, 
               <VerticalBar
                 value={totalMinor}
                 maxValue={maxMinor}
-                colour={totalMinor > 0 || isSelected ? 'fill' : 'chart-other'}
+                colour={totalMinor > 0 || isSelected ? 'accent' : 'chart-other'}
                 opacity={isSelected ? 1 : UNSELECTED_OPACITY}
               />
               <Text variant="small" ink={isSelected ? 'accent' : 'muted'} className="text-center uppercase">

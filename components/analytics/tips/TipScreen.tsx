@@ -18,8 +18,8 @@ import { useFormat } from '@/components/ui/useFormat';
 import { sortNewestFirst, sumSpending, type SpendingItem } from '@/core/analytics/spending';
 import { buildInsights } from '@/core/analytics/tips/insights';
 import type { JoinedSubscription, Tip } from '@/core/analytics/tips/types';
-import { usePlan } from '@/lib/session/hooks';
 import { SpendingRow } from '../SpendingRow';
+import { useIsPro } from '../useIsPro';
 import { isScopeComplete, useScope, type LedgerScope } from '../useScope';
 import { useTipParams } from './route';
 import { TipRow } from './TipRow';
@@ -30,7 +30,7 @@ type TipEntry = SpendingItem | JoinedSubscription;
 export function TipScreen() {
   const { t } = useTranslation();
   const { today } = useFormat();
-  const { pro: isPro } = usePlan();
+  const isPro = useIsPro();
   const { tipId, selection, month } = useTipParams();
   const { scope } = useScope(selection);
   const tip = useMemo(
