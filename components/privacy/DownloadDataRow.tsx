@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { IconTile } from '@/components/ui/Icon';
-import { usePalette } from '@/components/ui/palette';
 import { Row } from '@/components/ui/Row';
+import { Spinner } from '@/components/ui/Spinner';
 import { useToast } from '@/components/ui/Toast';
 import { useFormat } from '@/components/ui/useFormat';
 import { refuse, Refused } from '@/core/refusal';
@@ -14,7 +13,6 @@ import { useOffline, useSession } from '@/lib/session/hooks';
 export function DownloadDataRow() {
   const { t } = useTranslation();
   const { locale, today } = useFormat();
-  const { accent } = usePalette();
   const { sharing } = useServices();
   const { remote } = useSession();
   const isOffline = useOffline();
@@ -51,7 +49,7 @@ export function DownloadDataRow() {
     <Row
       {...rowProps}
       subtitle={t('privacy.download.progress', { entryCount: entryCount.toLocaleString(locale) })}
-      trailing={<ActivityIndicator aria-label={t('common.loading')} color={accent} />}
+      trailing={<Spinner />}
     />
   );
 }

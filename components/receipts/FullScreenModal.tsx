@@ -20,7 +20,7 @@ export function FullScreenModal({ label, onClose, children }: Props) {
     >
       {/* On Android a modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView>
-        <View className="flex-1 items-center bg-black">
+        <View collapsable={false} onAccessibilityEscape={onClose} className="flex-1 items-center bg-black">
           <View className="w-full max-w-[600px] flex-1">{children}</View>
         </View>
       </GestureHandlerRootView>

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { usePalette } from '@/components/ui/palette';
+import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/components/ui/useFormat';
 import type { Day } from '@/core/days/day';
@@ -100,7 +100,6 @@ export function ReceiptViewer({ receipt, footer, onPage, onClose }: Props) {
 
 function Placeholder({ photo: { error, retry } }: { photo: Photo }) {
   const { t } = useTranslation();
-  const palette = usePalette();
   return (
     <View className="flex-1 items-center justify-center gap-3 px-8">
       {error ? (
@@ -112,7 +111,7 @@ function Placeholder({ photo: { error, retry } }: { photo: Photo }) {
           {error === 'failed' && <Button small variant="hero" label={t('common.retry')} onPress={retry} />}
         </>
       ) : (
-        <ActivityIndicator size="large" aria-label={t('common.loading')} color={palette.white} />
+        <Spinner size="large" ink="white" />
       )}
     </View>
   );

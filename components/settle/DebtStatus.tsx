@@ -14,12 +14,9 @@ export function RemainderStrip({ remainderMinor, currency }: { remainderMinor: n
   const state = remainderMinor === 0 ? 'full' : remainderMinor > 0 ? 'partial' : 'excess';
   const tone = state === 'full' ? 'good' : 'warn';
   return (
-    <View
-      aria-live="polite"
-      className={`flex-row items-center justify-center gap-2 px-3.5 py-2.5 ${TINT[tone]}`}
-    >
+    <View className={`flex-row items-center justify-center gap-2 px-3.5 py-2.5 ${TINT[tone]}`}>
       <Icon name={state === 'full' ? 'checkmark' : 'pie-chart-outline'} size={16} ink={tone} />
-      <Text variant="label" ink={tone} className="shrink">
+      <Text aria-live="polite" variant="label" ink={tone} className="shrink">
         {t(`settle.remainder.${state}`, { amount })}
       </Text>
     </View>

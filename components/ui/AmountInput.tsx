@@ -21,7 +21,11 @@ export function AmountInput({ value, currency, error, ...input }: Props) {
   const symbol = symbolOf(currency);
   const type = {
     allowFontScaling: false,
-    style: { fontSize: Math.max(20, Math.min(44, 340 / (value.length + symbol.length))) },
+    style: {
+      fontSize: Math.max(20, Math.min(44, 340 / (value.length + symbol.length))),
+      // With Android's font padding, the largest size is taller than the row.
+      includeFontPadding: false,
+    },
   };
   return (
     <View className="items-center gap-1">
@@ -45,7 +49,7 @@ export function AmountInput({ value, currency, error, ...input }: Props) {
             selectionColor={palette['hero-faint']}
             inputMode="decimal"
             maxLength={80}
-            className="absolute inset-0 w-full p-0 text-center font-inter-bold text-white outline-none"
+            className="absolute inset-0 w-full p-0 text-center font-inter-bold text-white outline-0"
             {...type}
             {...input}
           />

@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { useAnnouncement } from './announcements';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { usePalette } from './palette';
@@ -21,17 +22,20 @@ export function Input({ label, onHero, className = '', ...props }: InputProps) {
       aria-label={label}
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
       placeholderTextColor={palette[onHero ? 'hero-muted' : 'muted']}
+      // On iOS this also colours the cursor, whose default blue is illegible on the header.
+      selectionColor={onHero ? palette['hero-faint'] : undefined}
       cursorColor={palette[onHero ? 'white' : 'accent']}
-      className={`min-h-11 min-w-0 font-inter text-[16px] outline-none ${onHero ? 'text-white' : 'text-ink'} ${className}`}
+      className={`min-h-11 min-w-0 font-inter text-[16px] outline-0 ${onHero ? 'text-white' : 'text-ink'} ${className}`}
       {...props}
     />
   );
 }
 
 export function FieldError({ text, ink = 'bad' }: { text: string | null | undefined; ink?: Ink }) {
+  useAnnouncement(text);
   if (!text) return null;
   return (
-    <View role="alert" aria-live="polite" className="flex-row items-center gap-1.5 px-1">
+    <View role="alert" className="flex-row items-center gap-1.5 px-1">
       <Icon name="alert-circle" size={15} ink={ink} />
       <Text variant="caption" ink={ink} className="shrink">
         {text}

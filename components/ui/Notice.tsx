@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from './announcements';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TINT, type Tone } from './tones';
@@ -15,6 +16,7 @@ interface Props {
 
 /** A tinted message in the page. A `bad` one is announced as it appears. */
 export function Notice({ text, title, tone = 'warn', icon = 'information-circle-outline', children }: Props) {
+  useAnnouncement(tone === 'bad' ? text : null);
   return (
     <View role={tone === 'bad' ? 'alert' : undefined} className={`gap-2.5 rounded-button p-3 ${TINT[tone]}`}>
       <View className="flex-row gap-2.5">

@@ -1,4 +1,6 @@
+import { Children } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { ChangeAnnouncer } from './announcements';
 import { INK, type Ink } from './tones';
 
 const VARIANTS = {
@@ -19,6 +21,12 @@ const VARIANTS = {
 /** Text grows with the phone's setting up to this factor. */
 export const MAX_TEXT_SCALE = 1.6;
 
+/**
+ * With a fixed line height, `adjustsFontSizeToFit` can shrink text that already fits.
+ * See https://github.com/react/react-native/issues/52642.
+ */
+const NATURAL_LINE_HEIGHT = { lineHeight: undefined };
+
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
   ink?: Ink;
@@ -26,12 +34,21 @@ export interface TextProps extends NativeTextProps {
   numeric?: boolean;
 }
 
+/** With `aria-live`, which native text ignores, changes are announced. `children` must then be plain text. */
 export function Text({ variant = 'body', ink = 'ink', numeric, className = '', ...props }: TextProps) {
-  return (
+  const element = (
     <NativeText
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
       className={`min-w-0 ${VARIANTS[variant]} ${INK[ink]} ${numeric ? 'tabular-nums' : ''} ${className}`}
       {...props}
+      style={props.adjustsFontSizeToFit ? [props.style, NATURAL_LINE_HEIGHT] : props.style}
     />
+  );
+  if (!props['aria-live']) return element;
+  return (
+    <>
+      {element}
+      <ChangeAnnouncer text={Children.toArray(props.children).join('')} />
+    </>
   );
 }

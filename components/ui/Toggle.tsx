@@ -27,7 +27,8 @@ export function ToggleRow({ on, onChange, disabled, ...row }: Props) {
       {...row}
       trailing={
         <Switch
-          aria-label={row.title}
+          // The native switch ignores `aria-label`.
+          accessibilityLabel={row.title}
           value={on}
           onValueChange={onChange}
           disabled={disabled}
