@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormScrollView } from '@/components/ui/FormScrollView';
 import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { usePalette } from '@/components/ui/palette';
 import { Screen } from '@/components/ui/Screen';
+import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/components/ui/tones';
 import { BrandEmblem, IconEmblem } from './Emblem';
@@ -36,8 +37,7 @@ export function AuthScreen({ title, subtitle, icon, tone, onBack, action, footer
         )}
         <View className="flex-1 items-end">{action}</View>
       </View>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <FormScrollView
         alwaysBounceVertical={false}
         className="flex-1"
         contentContainerClassName="grow gap-6 px-6 pt-1"
@@ -56,18 +56,16 @@ export function AuthScreen({ title, subtitle, icon, tone, onBack, action, footer
         </View>
         <View className="grow-2 gap-3.5">{children}</View>
         {!!footer && <View className="gap-1">{footer}</View>}
-      </ScrollView>
+      </FormScrollView>
     </Screen>
   );
 }
 
 /** An `AuthScreen` for a request in progress. */
 export function ProgressScreen({ title, footer }: Pick<Props, 'title' | 'footer'>) {
-  const { t } = useTranslation();
-  const palette = usePalette();
   return (
     <AuthScreen title={title} footer={footer}>
-      <ActivityIndicator size="large" color={palette.accent} aria-label={t('common.loading')} />
+      <Spinner size="large" />
     </AuthScreen>
   );
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { GroupTile } from '@/components/common/GroupTile';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -34,11 +34,6 @@ export function GroupForm({ title, submitLabel, groupId, state, onSubmit, childr
   const { fields, nameError, isCurrencyFixed, updateFields } = state;
   const closeSheet = () => setSheetName(null);
 
-  function openSheet(name: SheetName) {
-    Keyboard.dismiss();
-    setSheetName(name);
-  }
-
   return (
     <Screen>
       <Hero nav="close" title={title} />
@@ -46,7 +41,7 @@ export function GroupForm({ title, submitLabel, groupId, state, onSubmit, childr
         <View className="flex-row items-start gap-3.5 pt-1">
           <Touch
             aria-label={t('groups.form.icon')}
-            onPress={() => openSheet('icon')}
+            onPress={() => setSheetName('icon')}
             className="rounded-[23px] border border-line bg-card p-0.75"
           >
             <GroupTile group={{ id: groupId, icon: fields.icon }} size={64} />
@@ -77,7 +72,7 @@ export function GroupForm({ title, submitLabel, groupId, state, onSubmit, childr
               title={t('common.currency')}
               value={fields.currency}
               chevron={!isCurrencyFixed}
-              onPress={isCurrencyFixed ? undefined : () => openSheet('currency')}
+              onPress={isCurrencyFixed ? undefined : () => setSheetName('currency')}
             />
           </Card>
           <Text variant="caption" ink="muted" className="px-1">

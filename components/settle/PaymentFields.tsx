@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { PersonSheet } from '@/components/common/pickers';
 import { usePeople } from '@/components/common/usePeople';
 import { Avatar } from '@/components/ui/Avatar';
@@ -34,11 +34,6 @@ export function PaymentFields({ ledger, form, onChange, showErrors }: Props) {
   const [openField, setOpenField] = useState<keyof PaymentForm | null>(null);
   const closeSheet = () => setOpenField(null);
 
-  function openSheet(field: keyof PaymentForm) {
-    Keyboard.dismiss();
-    setOpenField(field);
-  }
-
   function renderPartyRow(field: PartyField) {
     const participantId = form[field];
     return (
@@ -53,7 +48,7 @@ export function PaymentFields({ ledger, form, onChange, showErrors }: Props) {
         label={t(PARTY_LABELS[field])}
         value={participantId ? people.label(participantId) : t('settle.record.choosePerson')}
         error={showErrors && !participantId ? t('settle.record.personRequired') : null}
-        onPress={() => openSheet(field)}
+        onPress={() => setOpenField(field)}
       />
     );
   }
@@ -67,13 +62,13 @@ export function PaymentFields({ ledger, form, onChange, showErrors }: Props) {
           leading={<IconTile name="calendar-outline" tone="blue" />}
           label={t('common.date')}
           value={format.nearDay(form.date)}
-          onPress={() => openSheet('date')}
+          onPress={() => setOpenField('date')}
         />
         <PickerRow
           leading={<MethodTile method={form.method} />}
           label={t('settle.method')}
           value={t(`common.method.${form.method}`)}
-          onPress={() => openSheet('method')}
+          onPress={() => setOpenField('method')}
         />
       </Card>
       {(openField === 'fromParticipantId' || openField === 'toParticipantId') && (

@@ -4,12 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
+import { useIsKeyboardVisible } from './keyboard';
 import { goBack } from './navigation';
 import { usePalette } from './palette';
 import { Text } from './Text';
 
 /** What every header shows above its title, such as the offline banner. */
 export const HeroBannerContext = createContext<ReactNode>(null);
+
+/** Hidden while the keyboard is visible, when a small phone needs the space for the focused field. */
+function HeroBanner() {
+  const banner = use(HeroBannerContext);
+  return useIsKeyboardVisible() ? null : banner;
+}
 
 export interface HeroProps {
   title: string;
@@ -42,7 +49,7 @@ export function Hero({ title, nav = 'back', leading, actions, paused, children }
         end={{ x: 0.65, y: 1 }}
         style={StyleSheet.absoluteFill}
       />
-      {use(HeroBannerContext)}
+      <HeroBanner />
       <View className="min-h-11 flex-row items-center gap-2.5">
         {nav !== 'none' && (
           <IconButton

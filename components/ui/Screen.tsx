@@ -1,9 +1,11 @@
 import { useFocusEffect } from 'expo-router';
 import { setStatusBarStyle, type StatusBarStyle } from 'expo-status-bar';
 import { useCallback, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FLOATING_CLEARANCE } from './Button';
+import { FormScrollView } from './FormScrollView';
+import { KEYBOARD_SCROLL_PROPS, KeyboardSafeView, useBottomInset } from './keyboard';
 
 interface ScreenProps {
   /** `light` suits a `Hero`; a plain screen takes `auto`. */
@@ -15,11 +17,7 @@ interface ScreenProps {
 export function Screen({ statusBar = 'light', children }: ScreenProps) {
   useFocusEffect(useCallback(() => setStatusBarStyle(statusBar), [statusBar]));
   // Android draws edge to edge and doesn't resize the window for the keyboard, so both platforms need padding.
-  return (
-    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-page">
-      {children}
-    </KeyboardAvoidingView>
-  );
+  return <KeyboardSafeView className="flex-1 bg-page">{children}</KeyboardSafeView>;
 }
 
 /** What a `Body` has, for a FlashList: the gutters, room for the home bar, and taps that pass the keyboard. */
@@ -28,7 +26,7 @@ export function useScrollProps({ floatingButton = false } = {}) {
   const paddingBottom = bottom + (floatingButton ? FLOATING_CLEARANCE : 20);
   return {
     contentContainerStyle: { paddingHorizontal: 14, paddingTop: 12, paddingBottom },
-    keyboardShouldPersistTaps: 'handled',
+    ...KEYBOARD_SCROLL_PROPS,
   } as const;
 }
 
@@ -38,23 +36,23 @@ interface BodyProps {
   children: ReactNode;
 }
 
-/** The scrolling column of cards. */
+/** The scrolling column of cards. Its minimum height keeps one field visible above the keyboard. */
 export function Body({ floatingButton, ref, children }: BodyProps) {
   return (
-    <ScrollView
+    <FormScrollView
       ref={ref}
-      className="flex-1"
+      className="min-h-16 flex-1"
       contentContainerClassName="grow gap-3"
       {...useScrollProps({ floatingButton })}
     >
       {children}
-    </ScrollView>
+    </FormScrollView>
   );
 }
 
 /** Pinned under the body, and above the keyboard. */
 export function Footer({ children }: { children: ReactNode }) {
-  const { bottom } = useSafeAreaInsets();
+  const bottom = useBottomInset();
   return (
     <View className="gap-2 bg-page px-3.5 pt-2.5" style={{ paddingBottom: Math.max(bottom, 14) }}>
       {children}

@@ -1,8 +1,10 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { Keyboard, Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
+import { KeyboardSafeView, useBottomInset } from './keyboard';
 import { Rise } from './Rise';
 import { Text } from './Text';
 
@@ -23,10 +25,13 @@ export interface SheetProps {
 /** A bottom sheet. It is open for as long as it is rendered, and Android's back button closes it. */
 export function Sheet({ title, onClose, bare, tall, footer, children }: SheetProps) {
   const { t } = useTranslation();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
+  const bottom = useBottomInset();
   const isDeferred = use(SheetsDeferredContext);
   // A presented sheet stays presented, because hiding a Modal unmounts its content.
   const [isPresented, setIsPresented] = useState(false);
+  // Otherwise the input behind the sheet keeps its focus, and its keyboard covers the sheet or reopens afterwards.
+  useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
     if (isDeferred) return;
     // iOS drops a Modal that is presented in the frame in which another one is dismissed.
@@ -43,8 +48,10 @@ export function Sheet({ title, onClose, bare, tall, footer, children }: SheetPro
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
+      <KeyboardSafeView
+        // A flattened view would not receive VoiceOver's escape gesture.
+        collapsable={false}
+        onAccessibilityEscape={onClose}
         className="flex-1 items-center justify-end bg-scrim"
         style={{ paddingTop: top + 24 }}
       >
@@ -65,18 +72,14 @@ export function Sheet({ title, onClose, bare, tall, footer, children }: SheetPro
             {tall ? (
               <View className="flex-1 gap-2 px-3.5">{children}</View>
             ) : (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                alwaysBounceVertical={false}
-                contentContainerClassName="gap-3 px-3.5 pb-1"
-              >
+              <FormScrollView alwaysBounceVertical={false} contentContainerClassName="gap-3 px-3.5 pb-1">
                 {children}
-              </ScrollView>
+              </FormScrollView>
             )}
             {!!footer && <View className="gap-1 px-3.5 pt-3">{footer}</View>}
           </View>
         </Rise>
-      </KeyboardAvoidingView>
+      </KeyboardSafeView>
     </Modal>
   );
 }

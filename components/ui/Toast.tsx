@@ -1,7 +1,7 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, KeyboardAvoidingView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AccessibilityInfo, View } from 'react-native';
 import { Icon } from './Icon';
+import { KeyboardSafeView, useBottomInset } from './keyboard';
 import { Rise } from './Rise';
 import { Text } from './Text';
 import { Touch } from './Touch';
@@ -37,19 +37,15 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   return (
     <ToastContext value={setToast}>
       {children}
-      <KeyboardAvoidingView
-        behavior="padding"
-        className="absolute inset-0 justify-end"
-        style={TAPS.childrenOnly}
-      >
+      <KeyboardSafeView className="absolute inset-0 justify-end" style={TAPS.childrenOnly}>
         {toast && <ToastBar key={toast.text} toast={toast} onDone={() => setToast(null)} />}
-      </KeyboardAvoidingView>
+      </KeyboardSafeView>
     </ToastContext>
   );
 }
 
 function ToastBar({ toast: { text, failed, action }, onDone }: { toast: Toast; onDone(): void }) {
-  const { bottom } = useSafeAreaInsets();
+  const bottom = useBottomInset();
   return (
     <Rise style={{ marginBottom: bottom + LIFT, marginHorizontal: 14 }}>
       <View

@@ -1,6 +1,6 @@
 import { useState, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View, type TextInput } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import { CATEGORY_LOOK, CategoryTile } from '@/components/common/category';
 import { PersonSheet } from '@/components/common/pickers';
 import { usePeople } from '@/components/common/usePeople';
@@ -33,11 +33,6 @@ export function DetailsCard(props: FormSectionProps & { titleRef: RefObject<Text
   const payerLabel = t(values.isRefund ? 'expenseForm.refund.payer' : 'expenseForm.expense.payer');
   const closePicker = () => setPicker(null);
 
-  function openPicker(nextPicker: Picker) {
-    Keyboard.dismiss();
-    setPicker(nextPicker);
-  }
-
   return (
     <>
       <Card divided>
@@ -54,7 +49,7 @@ export function DetailsCard(props: FormSectionProps & { titleRef: RefObject<Text
               onChangeText={(title) => patchValues({ title })}
               className="flex-1"
             />
-            <CategoryButton category={evaluation.category} onPress={() => openPicker('category')} />
+            <CategoryButton category={evaluation.category} onPress={() => setPicker('category')} />
           </View>
           {isSubmitted && evaluation.isTitleMissing && (
             <FieldError text={t('expenseForm.errors.titleMissing')} />
@@ -65,13 +60,13 @@ export function DetailsCard(props: FormSectionProps & { titleRef: RefObject<Text
             leading={<Avatar person={people.get(values.payerId)} size={30} />}
             label={payerLabel}
             value={people.label(values.payerId)}
-            onPress={() => openPicker('payer')}
+            onPress={() => setPicker('payer')}
           />
           <PickerButton
             leading={<IconTile name="calendar-outline" tone="blue" size={30} />}
             label={t('common.date')}
             value={format.nearDay(values.date)}
-            onPress={() => openPicker('date')}
+            onPress={() => setPicker('date')}
           />
         </View>
       </Card>

@@ -60,11 +60,7 @@ export function ExpenseForm(props: Props) {
   const isRemainderPinned = isSplitInvalid || values.split.mode === 'amounts';
 
   const scrollToTop = () => bodyRef.current?.scrollTo({ y: 0, animated: false });
-
-  function openCurrencySheet() {
-    Keyboard.dismiss();
-    setIsPickingCurrency(true);
-  }
+  const openCurrencySheet = () => setIsPickingCurrency(true);
 
   function selectCurrency(currency: string) {
     if (currency === evaluation.paidCurrency) return;

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { PersonSheet } from '@/components/common/pickers';
 import { usePeople } from '@/components/common/usePeople';
 import { Chip, ChipRow } from '@/components/ui/Chip';
@@ -29,11 +28,6 @@ export function FilterChips({ ledger, filters, onChange }: Props) {
   const [picker, setPicker] = useState<FilterName | null>(null);
   const closePicker = () => setPicker(null);
 
-  function openPicker(name: FilterName) {
-    Keyboard.dismiss();
-    setPicker(name);
-  }
-
   function renderChip(name: FilterName) {
     const activeLabel = activeLabels[name];
     return activeLabel ? (
@@ -51,7 +45,7 @@ export function FilterChips({ ledger, filters, onChange }: Props) {
         onHero
         opens
         label={t(`expenses.search.filter.${name}`)}
-        onPress={() => openPicker(name)}
+        onPress={() => setPicker(name)}
       />
     );
   }

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { PersonSheet } from '@/components/common/pickers';
 import { usePeople } from '@/components/common/usePeople';
 import { Avatar } from '@/components/ui/Avatar';
@@ -46,10 +46,7 @@ export function BillingFields({ ledger, values, errors, onChange }: Props) {
         leading={leading}
         title={t(`subscriptions.form.${name}`)}
         value={value}
-        onPress={() => {
-          Keyboard.dismiss();
-          setOpenPicker(name);
-        }}
+        onPress={() => setOpenPicker(name)}
       />
       {!!errors[name] && (
         <View className="px-2.5 pb-3">
