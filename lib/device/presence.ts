@@ -4,10 +4,16 @@ import type { Presence } from '@/lib/sync/connection';
 
 export const phonePresence: Presence = {
   onNetwork(listener) {
-    const report = ({ isConnected }: NetworkState) => listener(isConnected !== false);
-    void getNetworkStateAsync().then(report);
-    const subscription = addNetworkStateListener(report);
-    return () => subscription.remove();
+    const reportState = ({ isConnected }: NetworkState) => listener(isConnected !== false);
+    const refreshState = () => void getNetworkStateAsync().then(reportState);
+    refreshState();
+    const subscription = addNetworkStateListener(reportState);
+    // Android reports no network while it blocks a background app, and expo-network emits nothing when that ends.
+    const stopRefreshing = phonePresence.onForeground(refreshState);
+    return () => {
+      subscription.remove();
+      stopRefreshing();
+    };
   },
   onForeground(listener) {
     const subscription = AppState.addEventListener('change', (state) => state === 'active' && listener());
