@@ -1,4 +1,3 @@
-import Constants from 'expo-constants';
 import {
   connectAuthEmulator,
   getAuth,
@@ -17,10 +16,10 @@ import type { Firebase, FirebaseSetup } from '@/lib/remote/firebase';
 import { firebaseRemote } from '@/lib/remote/firebaseRemote';
 import { portsBeside, PROJECT_ID } from './ports';
 
-// The emulators run beside whatever served the app.
-const servedFrom = new URL(Platform.OS === 'web' ? location.href : `http://${Constants.expoConfig?.hostUri}`);
-const host = servedFrom.hostname;
-const ports = portsBeside(Number(servedFrom.port));
+// The emulators run on Metro's host. On a phone, `@expo/metro-runtime` sets `location` to Metro's URL.
+const metroUrl = new URL(location.href);
+const host = metroUrl.hostname;
+const ports = portsBeside(Number(metroUrl.port));
 
 export const AUTH_EMULATOR_URL = `http://${host}:${ports.auth}`;
 
@@ -28,8 +27,8 @@ export const AUTH_EMULATOR_URL = `http://${host}:${ports.auth}`;
 export const emulated = createStore<{ firebase?: Firebase; userId?: string }>(() => ({}));
 
 export const emulatedFirebase: FirebaseSetup = {
-  options: { projectId: PROJECT_ID, apiKey: 'demo', authDomain: servedFrom.host },
-  linkOrigin: servedFrom.origin,
+  options: { projectId: PROJECT_ID, apiKey: 'demo', authDomain: metroUrl.host },
+  linkOrigin: metroUrl.origin,
   persistence: (storage) =>
     Platform.OS === 'web' ? indexedDBLocalPersistence : getReactNativePersistence(storage),
   configure(firebase) {

@@ -36,7 +36,8 @@ const startExpo = (ports: Ports, lan: boolean) =>
       lan ? '--lan' : '--localhost',
     ],
     cwd: ROOT,
-    env: QUIET,
+    // Expo Go on an iPhone opens a project only if the CLI is signed in, and offline mode ignores the sign-in.
+    env: lan ? { ...QUIET, EXPO_OFFLINE: '0' } : QUIET,
     isReady: () => isListening(ports.app),
   });
 
