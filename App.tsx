@@ -1,5 +1,6 @@
 import './global.css';
-import '@formatjs/intl-pluralrules/polyfill.js';
+// Hermes has no `Intl.PluralRules`. The forced variant skips a locale match over every CLDR language at start-up.
+import '@formatjs/intl-pluralrules/polyfill-force.js';
 import '@formatjs/intl-pluralrules/locale-data/en.js';
 import '@formatjs/intl-pluralrules/locale-data/es.js';
 import '@formatjs/intl-pluralrules/locale-data/fr.js';

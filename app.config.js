@@ -55,7 +55,8 @@ module.exports = {
     ['expo-router', { sitemap: false }],
     'expo-font',
     'expo-image',
-    ['expo-localization', { supportedLocales: Object.keys(permissions) }],
+    // Every translation is left-to-right. By default, a right-to-left system language would mirror the layout.
+    ['expo-localization', { supportedLocales: Object.keys(permissions), supportsRTL: false }],
     ['expo-secure-store', { faceIDPermission: permissions.en.NSFaceIDUsageDescription }],
     ['expo-local-authentication', { faceIDPermission: permissions.en.NSFaceIDUsageDescription }],
     [
