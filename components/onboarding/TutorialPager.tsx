@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Animated, {
   clamp,
   useAnimatedScrollHandler,
@@ -20,7 +20,7 @@ export function TutorialPager({ finishLabel, onFinish }: { finishLabel: string; 
   const isMotionReduced = useReducedMotion();
   const scrollView = useRef<Animated.ScrollView>(null);
   const position = useSharedValue(0);
-  const [pageWidth, setPageWidth] = useState(0);
+  const [pageWidth, setPageWidth] = useState(useWindowDimensions().width);
   const [pageIndex, setPageIndex] = useState(0);
 
   const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {

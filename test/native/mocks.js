@@ -11,6 +11,9 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
+// jest-expo has no mock of this package's Android-only native modules.
+jest.mock('expo-notifications', () => ({}));
+
 // Metro compiles the theme, so under Jest its color variables are undefined.
 jest.mock('uniwind', () => ({
   ...jest.requireActual('uniwind'),

@@ -46,6 +46,17 @@ function findUnwrappedStrings(node) {
   return /Text|TSpan/.test(node.type) ? [] : (node.children ?? []).flatMap(findUnwrappedStrings);
 }
 
+const isControl = (node) => !!node.props.onClick || /TextInput|Switch/.test(node.type);
+
+/** Returns the controls inside an `accessible` view. VoiceOver cannot focus them, and a browser can. */
+function findUnreachableControls(node, isInsideAccessible = false) {
+  if (typeof node === 'string' || node.props['aria-hidden']) return [];
+  if (isInsideAccessible && isControl(node)) return [node.props.accessibilityLabel ?? node.props.className];
+  return (node.children ?? []).flatMap((child) =>
+    findUnreachableControls(child, isInsideAccessible || node.props.accessible),
+  );
+}
+
 async function expectRouteToRender(route: string, identityState) {
   const consoleError = jest.spyOn(console, 'error');
   const runtime = createRuntime(identityState);
@@ -63,6 +74,7 @@ async function expectRouteToRender(route: string, identityState) {
   expect(screen.queryByText(TEXTS.en.common.crash.title)).toBeNull();
   expect(screen.queryByText(TEXTS.en.common.missing.title)).toBeNull();
   expect([screen.toJSON()].flat().flatMap(findUnwrappedStrings)).toEqual([]);
+  expect([screen.toJSON()].flat().flatMap((node) => findUnreachableControls(node))).toEqual([]);
   expect(consoleError).not.toHaveBeenCalled();
 }
 
