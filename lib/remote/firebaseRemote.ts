@@ -43,16 +43,30 @@ export function firebaseRemote(
     });
   }
 
-  function keepListening(start: (onError: () => void) => Stop, observer: Observer<never>): Stop {
-    let failures = 0;
+  /** Calls `subscribe`, and again with exponential backoff after each error, which terminates an SDK listener. */
+  function listenWithRetry<T>(
+    observer: Observer<T>,
+    subscribe: (onSnapshot: (value: T, metadata: sdk.SnapshotMetadata) => void, onError: () => void) => Stop,
+  ): Stop {
+    let failureCount = 0;
     let stop: Stop;
-    const open = () => {
-      stop = start(() => {
-        observer.stale?.();
-        stop = clock.after(retryDelay(++failures), open);
-      });
-    };
-    open();
+
+    function handleSnapshot(value: T, { fromCache }: sdk.SnapshotMetadata) {
+      if (fromCache) return observer.stale?.();
+      failureCount = 0;
+      observer.next(value);
+    }
+
+    function handleError() {
+      stop = clock.after(retryDelay(++failureCount), startListener);
+      observer.stale?.();
+    }
+
+    function startListener() {
+      stop = subscribe(handleSnapshot, handleError);
+    }
+
+    startListener();
     return () => stop();
   }
 
@@ -71,26 +85,35 @@ export function firebaseRemote(
       ),
 
     listen: <T>(query: Query<T>, observer: Observer<T[]>) =>
-      keepListening((onError) => {
-        // Only what changed is decoded, and the other documents keep their identity.
-        const docs: T[] = [];
-        const onChange = (snapshot: sdk.QuerySnapshot) => {
+      listenWithRetry(observer, (onSnapshot, onError) => {
+        // Only changed documents are decoded, so the others keep their object identity.
+        const documents: T[] = [];
+        const applyChanges = (snapshot: sdk.QuerySnapshot) => {
           for (const { doc, oldIndex, newIndex } of snapshot.docChanges()) {
-            if (oldIndex >= 0) docs.splice(oldIndex, 1);
-            if (newIndex >= 0) docs.splice(newIndex, 0, doc.data() as T);
+            if (oldIndex >= 0) documents.splice(oldIndex, 1);
+            if (newIndex >= 0) documents.splice(newIndex, 0, doc.data() as T);
           }
-          if (snapshot.metadata.fromCache) observer.stale?.();
-          else observer.next([...docs]);
+          onSnapshot([...documents], snapshot.metadata);
         };
-        return sdk.onSnapshot(build(query), WITH_CONNECTION_STATE, onChange, onError);
-      }, observer),
+        return sdk.onSnapshot(build(query), WITH_CONNECTION_STATE, applyChanges, onError);
+      }),
 
     listenTo: <T>(path: string, observer: Observer<T | undefined>) =>
-      keepListening((onError) => {
-        const onChange = (snapshot: sdk.DocumentSnapshot) =>
-          snapshot.metadata.fromCache ? observer.stale?.() : observer.next(snapshot.data() as T | undefined);
-        return sdk.onSnapshot(sdk.doc(firestore, path), WITH_CONNECTION_STATE, onChange, onError);
-      }, observer),
+      listenWithRetry(observer, (onSnapshot, onError) =>
+        sdk.onSnapshot(
+          sdk.doc(firestore, path),
+          WITH_CONNECTION_STATE,
+          (snapshot) => onSnapshot(snapshot.data() as T | undefined, snapshot.metadata),
+          onError,
+        ),
+      ),
+
+    // The SDK detects a restored network only through a browser's `online` event. On React Native it would wait
+    // for its backoff, which reaches 90 s. It runs these two operations in call order.
+    reconnect() {
+      void sdk.disableNetwork(firestore);
+      void sdk.enableNetwork(firestore);
+    },
 
     updateProfile: (patch) =>
       request(FIRESTORE_TIMEOUT_MS, async () => {

@@ -19,5 +19,7 @@ export interface Remote {
   fetch<T>(query: Query<T>): Promise<Result<T[], Refusal>>;
   listen<T>(query: Query<T>, observer: Observer<T[]>): Stop;
   listenTo<T>(path: string, observer: Observer<T | undefined>): Stop;
+  /** Reopens the listeners' connection now, without waiting for its retry delay. */
+  reconnect(): void;
   updateProfile(patch: Partial<Profile>): Promise<Result<unknown, Refusal>>;
 }

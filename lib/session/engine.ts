@@ -28,7 +28,7 @@ export type Engine = Awaited<ReturnType<typeof openEngine>>;
  * `sender.start()`, so that features can add their hooks first.
  */
 export async function openEngine(needs: EngineNeeds) {
-  const connection = watchConnection(needs.presence);
+  const connection = watchConnection(needs.presence, needs.remote);
   const outbox = await openOutbox(needs.vault);
   const sender = await openSender({ ...needs, outbox, connection });
   const account = await followAccount({ ...needs, outbox, sender });

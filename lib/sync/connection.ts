@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Stop } from '@/lib/clock';
+import type { Remote } from '@/lib/remote/remote';
 
 /** What the device says of itself. */
 export interface Presence {
@@ -18,28 +19,32 @@ export interface Connection {
   close(): void;
 }
 
-export function watchConnection(presence: Presence): Connection {
+export function watchConnection(presence: Presence, remote: Pick<Remote, 'reconnect'>): Connection {
   const store = createStore(() => ({ offline: false }));
-  const down = new Set<Link>();
+  const downLinks = new Set<Link>();
   const listeners = new Set<() => void>();
-  const announce = () => [...listeners].forEach((listener) => listener());
 
-  function report(link: Link, up: boolean) {
-    if (down.has(link) !== up) return;
-    if (up) down.delete(link);
-    else down.add(link);
-    store.setState({ offline: down.size > 0 });
-    if (up) announce();
+  function triggerRetries() {
+    if (downLinks.has('listener') && !downLinks.has('network')) remote.reconnect();
+    for (const listener of [...listeners]) listener();
+  }
+
+  function reportLink(link: Link, isUp: boolean) {
+    if (downLinks.has(link) !== isUp) return;
+    if (isUp) downLinks.delete(link);
+    else downLinks.add(link);
+    store.setState({ offline: downLinks.size > 0 });
+    if (isUp) triggerRetries();
   }
 
   const stops = [
-    presence.onNetwork((connected) => report('network', connected)),
-    presence.onForeground(announce),
+    presence.onNetwork((isConnected) => reportLink('network', isConnected)),
+    presence.onForeground(triggerRetries),
   ];
 
   return {
     store,
-    report,
+    report: reportLink,
     onChance(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -70,6 +70,7 @@ export function createSimulatedRemote(
     call: (endpoint, input) => sendRequest(endpoint.timeoutMs, () => person.call(endpoint, input)),
     fetch: (query) => sendRequest(10_000, () => ok(runQuery(query))),
     listen: (query, observer) => subscribe(query.collection, () => runQuery(query), observer),
+    reconnect() {},
     listenTo: (path, observer) =>
       subscribe(path.split('/')[0], () => database.documents.get(path)?.data, observer),
   };
