@@ -51,9 +51,15 @@ export function findNextItem(
   if (inFlightItem) return inFlightItem;
 
   const blockedIds: string[] = [];
+  const uploadingGroupIds = new Set<OutboxItem['groupId']>();
   for (const item of unsent) {
-    if (item.refusal === null && !isHeld(item) && !referencesAnyId(item, blockedIds)) return item;
+    const isAwaitingUpload = item.refusal === null ? isHeld(item) : item.refusal.code === 'uploadFailed';
+    // After `person.leave`, the server would refuse the expense whose photo is still uploading.
+    const isPrematureLeave = item.command.type === 'person.leave' && uploadingGroupIds.has(item.groupId);
+    const isBlocked = isAwaitingUpload || isPrematureLeave || referencesAnyId(item, blockedIds);
+    if (item.refusal === null && !isBlocked) return item;
     blockedIds.push(...item.writes);
+    if (isAwaitingUpload) uploadingGroupIds.add(item.groupId);
   }
   return undefined;
 }
