@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { usePeople } from '@/components/common/usePeople';
 import { useFormat } from '@/components/ui/useFormat';
-import { findReopenedBalances, type ExpenseChange } from '@/core/expenses/reopenedBalances';
+import { findReopenedBalances, type EntryChange } from '@/core/expenses/reopenedBalances';
 import type { Ledger } from '@/lib/sync/ledger';
 
 /** Returns a function that gives one sentence for each removed person whom a change gives a balance. */
@@ -9,7 +9,7 @@ export function useReopenedBalanceWarnings(ledger: Ledger) {
   const { t } = useTranslation();
   const format = useFormat();
   const people = usePeople(ledger);
-  return (change: ExpenseChange): string[] =>
+  return (change: EntryChange): string[] =>
     findReopenedBalances(ledger.group, change).map(({ participantId, netMinor }) =>
       t('expenses.relisted.person', {
         name: people.name(participantId),

@@ -34,8 +34,15 @@ function ConfirmFooter({ label, onConfirm, ...sheetProps }: ConfirmFooterProps) 
   );
 }
 
-/** For the payment's owner. `amount` is the formatted amount. */
-export function UndoPaymentFooter({ amount, onUndo }: { amount: string; onUndo(): unknown }) {
+interface UndoProps {
+  /** The formatted amount. */
+  amount: string;
+  warnings: string[];
+  onUndo(): unknown;
+}
+
+/** For the payment's owner. */
+export function UndoPaymentFooter({ amount, warnings, onUndo }: UndoProps) {
   const { t } = useTranslation();
   return (
     <ConfirmFooter
@@ -43,7 +50,7 @@ export function UndoPaymentFooter({ amount, onUndo }: { amount: string; onUndo()
       icon="arrow-undo-outline"
       label={t('settle.detail.undo')}
       title={t('settle.detail.undoTitle')}
-      stops={[t('settle.detail.undoStops', { amount })]}
+      stops={[t('settle.detail.undoStops', { amount }), ...warnings]}
       stays={[t('settle.detail.undoKeepsMoney'), t('settle.detail.undoKeepsActivity')]}
       confirmLabel={t('settle.detail.undo')}
       cancelLabel={t('settle.detail.keep')}
@@ -56,9 +63,11 @@ export function UndoPaymentFooter({ amount, onUndo }: { amount: string; onUndo()
 export function SuggestRemovalFooter({
   settlement,
   ownerName,
+  warnings,
 }: {
   settlement: Settlement;
   ownerName: string;
+  warnings: string[];
 }) {
   const { t } = useTranslation();
   const session = useSession();
@@ -82,6 +91,7 @@ export function SuggestRemovalFooter({
       label={t('settle.detail.askToRemove')}
       title={t('settle.detail.askTitle', { name: ownerName })}
       body={t('settle.detail.askBody', { name: ownerName })}
+      stops={warnings}
       confirmLabel={t('settle.detail.sendRequest')}
       onConfirm={sendSuggestion}
     />

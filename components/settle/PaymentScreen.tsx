@@ -8,6 +8,7 @@ import { Missing } from '@/components/common/Missing';
 import { PendingPill } from '@/components/common/PendingPill';
 import { useOutcome } from '@/components/common/useOutcome';
 import { usePeople } from '@/components/common/usePeople';
+import { useReopenedBalanceWarnings } from '@/components/expenses/useReopenedBalanceWarnings';
 import { Suggestions } from '@/components/suggestions/Suggestions';
 import { Card } from '@/components/ui/Card';
 import { Hero } from '@/components/ui/Hero';
@@ -33,6 +34,7 @@ export function PaymentScreen({ ledger }: { ledger: Ledger }) {
   const session = useSession();
   const showToast = useToast();
   const checkOutcome = useOutcome();
+  const getWarnings = useReopenedBalanceWarnings(ledger);
   const { settlementId } = useLocalSearchParams<{ settlementId: string }>();
   const { group, me } = ledger;
   // Keeps an undone payment rendered while the screen closes.
@@ -50,6 +52,7 @@ export function PaymentScreen({ ledger }: { ledger: Ledger }) {
 
   const amount = format.money(settlement.amountMinor, group.currency);
   const owner = ownerOf(group, settlement);
+  const warnings = getWarnings({ before: settlement });
   const hasOwnSuggestion = ledger.suggestions.some(
     ({ proposal, createdBy }) => proposal.targetId === settlementId && createdBy === me.id,
   );
@@ -86,9 +89,9 @@ export function PaymentScreen({ ledger }: { ledger: Ledger }) {
         </Text>
         <EntryHistory ledger={ledger} subjectId={settlementId} />
       </Body>
-      {owner?.id === me.id && <UndoPaymentFooter amount={amount} onUndo={undoPayment} />}
+      {owner?.id === me.id && <UndoPaymentFooter amount={amount} warnings={warnings} onUndo={undoPayment} />}
       {owner && owner.id !== me.id && !hasOwnSuggestion && (
-        <SuggestRemovalFooter settlement={settlement} ownerName={owner.name} />
+        <SuggestRemovalFooter settlement={settlement} ownerName={owner.name} warnings={warnings} />
       )}
     </Screen>
   );

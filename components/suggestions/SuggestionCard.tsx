@@ -5,15 +5,17 @@ import { useReader } from '@/components/activity/useReader';
 import { PendingPill } from '@/components/common/PendingPill';
 import { usePeople } from '@/components/common/usePeople';
 import { QuestionedPill } from '@/components/expenses/QuestionedPill';
+import { useReopenedBalanceWarnings } from '@/components/expenses/useReopenedBalanceWarnings';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/components/ui/useFormat';
 import { diffExpense } from '@/core/activity/changes';
 import { describePayment, describeProposal } from '@/core/activity/headline';
 import { formatMoney, getPersonName, isReader, type Reader } from '@/core/activity/reader';
-import type { SuggestionReview } from '@/core/suggestions/review';
+import { getProposedChange, type SuggestionReview } from '@/core/suggestions/review';
 import { summarizeTarget } from '@/core/suggestions/target';
 import { SuggestionActions, type SuggestionActionsProps } from './SuggestionActions';
 
@@ -52,6 +54,8 @@ export function SuggestionCard({ ledger, review, showContext, isDisabled }: Prop
   const reader = useReader(ledger);
   const people = usePeople(ledger);
   const format = useFormat();
+  const getWarnings = useReopenedBalanceWarnings(ledger);
+  const warnings = getWarnings(getProposedChange(review));
   const { suggestion, target } = review;
   const { proposal, createdBy: senderId } = suggestion;
   const sentAt = format.moment(suggestion.createdAt);
@@ -83,6 +87,9 @@ export function SuggestionCard({ ledger, review, showContext, isDisabled }: Prop
       <Text variant="caption" ink="muted">
         {getHint(review, reader)}
       </Text>
+      {warnings.length > 0 && (
+        <Notice title={reader.t('expenses.relisted.title')} text={warnings.join('\n')} />
+      )}
       <SuggestionActions ledger={ledger} review={review} isDisabled={isDisabled} />
     </Card>
   );

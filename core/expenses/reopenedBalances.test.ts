@@ -1,4 +1,5 @@
-import { buildExpense, buildGroup } from '@/test/support/expenseFixtures';
+import { getProposedChange } from '@/core/suggestions/review';
+import { buildExpense, buildGroup, buildSettlement } from '@/test/support/expenseFixtures';
 import { findReopenedBalances } from './reopenedBalances';
 
 const group = buildGroup({ chloe: { active: false, removed: true } });
@@ -17,4 +18,18 @@ test('a delete gives a removed person a credit', () => {
 
 test('a new title reopens no balance', () => {
   expect(findReopenedBalances(group, { before, after: { ...before, title: 'Market' } })).toEqual([]);
+});
+
+test.each([
+  { kind: 'editExpense', target: { kind: 'expenses', row: before }, netMinor: -500 },
+  { kind: 'removeExpense', target: { kind: 'expenses', row: before }, netMinor: 1000 },
+  {
+    kind: 'removeSettlement',
+    target: { kind: 'settlements', row: buildSettlement({ fromParticipantId: 'chloe', amountMinor: 700 }) },
+    netMinor: -700,
+  },
+])('accepting a $kind suggestion reopens the balance of a removed person', ({ kind, target, netMinor }) => {
+  const proposal = { kind, fields: buildExpense({ amountMinor: 4500 }) };
+  const change = getProposedChange({ suggestion: { proposal }, target, isOutdated: false });
+  expect(findReopenedBalances(group, change)).toEqual([{ participantId: 'chloe', netMinor }]);
 });

@@ -1,6 +1,7 @@
 import { book } from '@/core/balances/nets';
 import type { ExpenseFields } from '@/core/model/expense';
 import type { Group } from '@/core/model/group';
+import type { SettlementFields } from '@/core/model/settlement';
 import { netOf } from '@/core/people/roster';
 
 export interface ReopenedBalance {
@@ -9,15 +10,15 @@ export interface ReopenedBalance {
 }
 
 /** An add has no `before`, and a delete no `after`. */
-export interface ExpenseChange {
-  before?: ExpenseFields;
-  after?: ExpenseFields;
+export interface EntryChange {
+  before?: ExpenseFields | SettlementFields;
+  after?: ExpenseFields | SettlementFields;
 }
 
 /** Returns the removed people who have a balance once `before` is replaced by `after`. */
 export function findReopenedBalances(
   group: Pick<Group, 'people' | 'nets'>,
-  { before, after }: ExpenseChange,
+  { before, after }: EntryChange,
 ): ReopenedBalance[] {
   const nets = { ...group.nets };
   if (before) book(nets, group, before, -1);

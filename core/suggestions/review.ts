@@ -1,3 +1,4 @@
+import type { EntryChange } from '@/core/expenses/reopenedBalances';
 import type { RowSource } from '@/core/ledger/types';
 import type { Group } from '@/core/model/group';
 import type { Suggestion } from '@/core/model/suggestion';
@@ -31,6 +32,16 @@ export function listReviews({ group, source, suggestions }: GroupState): Suggest
       isOutdated: isProposalOutdated(suggestion.proposal, target),
     };
   });
+}
+
+/** Returns the expense or settlement change that accepting would apply. It is empty if there is none. */
+export function getProposedChange({
+  suggestion: { proposal },
+  target,
+  isOutdated,
+}: SuggestionReview): EntryChange {
+  if (isOutdated || (target.kind !== 'expenses' && target.kind !== 'settlements')) return {};
+  return { before: target.row, after: proposal.kind === 'editExpense' ? proposal.fields : undefined };
 }
 
 /** Whether `participantId` has yet to accept or decline the suggestion. */
