@@ -1,4 +1,5 @@
 import { sendCommand, type Envelope } from '@/core/api/command';
+import { DAY_MS } from '@/core/days/day';
 import { isGroupCommand, RULE_OF, type GroupCommand } from '@/core/ledger/commands';
 import { decide } from '@/core/ledger/decide';
 import { withMark } from '@/core/ledger/marks';
@@ -14,11 +15,16 @@ import { usagePath } from '../plans/usage';
 import { occasionOf, writeChange } from './change';
 import { runWithRows } from './source';
 
+/** A device that lost a response and stays offline for longer still finds its command in `group.applied`. */
+const LOG_RETENTION_MS = 365 * DAY_MS;
+
 /** `commandLog/{uid}_{commandId}`: how a command ended, written in the same transaction as its effects. */
 interface LogEntry {
   userId: string;
   number: number;
   outcome: Result<{ seq: number }, Refusal>;
+  /** For Firestore's TTL policy. */
+  expiresAt: Date;
 }
 
 export const serveCommands = serve(sendCommand, async (server, { userId }, envelope) => {
@@ -43,7 +49,8 @@ export const serveCommands = serve(sendCommand, async (server, { userId }, envel
       // Without the guard, this log entry could be written after a concurrent account deletion has erased the log.
       await work.guard(`users/${userId}`);
     }
-    work.set<LogEntry>(logPath, { userId, number, outcome });
+    const expiresAt = new Date(server.now() + LOG_RETENTION_MS);
+    work.set<LogEntry>(logPath, { userId, number, outcome, expiresAt });
     return outcome;
   });
   if (!result.ok) throw new Refused(result.error);
