@@ -51,10 +51,14 @@ export function deleteExpense(draft: Draft, expense: Expense): void {
   draft.log(expense.id, { type: 'expense.deleted', before: fieldsOf(expense) });
 }
 
+/** Matches the ids that billing reserves. An added expense with such an id would block that cycle. */
+const BILLED_ID_PATTERN = /_\d{4}-\d{2}-\d{2}$/;
+
 const filled = { expenseId: idSchema, fields: expenseFieldsSchema };
 
 export const expenseCommands = [
   groupCommand('expense.add', filled, (draft, { expenseId, fields }) => {
+    if (BILLED_ID_PATTERN.test(expenseId)) refuse('invalid');
     const after = checkedFields(draft, fields);
     draft.requirePlan('expenses');
     if (after.receiptKey !== null) draft.requirePlan('receipts');

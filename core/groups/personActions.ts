@@ -29,7 +29,7 @@ export function getPersonActions(
 
   if (isExternal(person)) actions.push('rename', 'iban');
   if (person.active) actions.push('deactivate');
-  else if (!person.former) actions.push('reactivate');
+  else if (!person.former && !person.hasLeft) actions.push('reactivate');
   return [...actions, 'remove'];
 }
 

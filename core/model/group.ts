@@ -21,6 +21,8 @@ export interface Participant {
   active: boolean;
   /** Taken off the list at zero. A new balance lists them again. */
   removed: boolean;
+  /** True after `person.leave`. Only joining again restores their access; the creator cannot. */
+  hasLeft: boolean;
   /** Their account was deleted: shown as "Former member" in the reader's language. */
   former: boolean;
   /** The member who took over this external person. Stored rows keep the old id; readers resolve it. */

@@ -58,7 +58,7 @@ export const peopleCommands = [
 
   groupCommand('person.reactivate', personShape, (draft, { participantId }) => {
     const person = requireManagedPerson(draft, participantId);
-    if (person.former) refuse('personUnavailable');
+    if (person.former || person.hasLeft) refuse('personUnavailable');
     if (person.active) refuse('conflict');
     if (person.removed && isExternal(person) && isNameTaken(draft.group, person.name)) refuse('nameTaken');
     restore(draft, person);
@@ -68,6 +68,7 @@ export const peopleCommands = [
   groupCommand('person.leave', {}, (draft) => {
     const { me } = draft;
     depart(draft, me);
+    draft.updatePerson(me.id, { hasLeft: true });
     draft.log(me.id, { type: 'person.left', participantId: me.id });
   }),
 ] as const;

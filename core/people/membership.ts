@@ -13,6 +13,7 @@ export const newParticipant = (
   ...person,
   active: true,
   removed: false,
+  hasLeft: false,
   former: false,
   mergedInto: null,
   payoutVersion: 0,
@@ -41,7 +42,7 @@ export function addExternal(draft: Draft, id: string, name: string): void {
 
 export function restore(draft: Draft, person: Participant): void {
   if (person.removed) requireRoom(draft.group);
-  draft.updatePerson(person.id, { active: true, removed: false });
+  draft.updatePerson(person.id, { active: true, removed: false, hasLeft: false });
 }
 
 /** Lets the acting account in. Someone who was here before gets the same participant back. */

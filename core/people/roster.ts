@@ -18,6 +18,10 @@ export function personOf({ people }: Roster, id: string): Participant | undefine
 
 export const resolveId = (group: Roster, id: string): string => personOf(group, id)?.id ?? id;
 
+/** Returns `participantId` and the ids of the external people merged into it. Stored rows can use any of them. */
+export const listAliasIds = (group: Roster, participantId: string): string[] =>
+  group.people.map(({ id }) => id).filter((id) => resolveId(group, id) === participantId);
+
 /** An account's participant, with or without access. */
 export const participantOf = (group: Roster, userId: string): Participant | undefined =>
   group.people.find((person) => person.userId === userId);

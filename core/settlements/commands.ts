@@ -4,7 +4,7 @@ import type { Draft } from '@/core/ledger/draft';
 import { LIMITS } from '@/core/limits';
 import { idSchema } from '@/core/model/fields';
 import { settlementFieldsSchema, type Settlement, type SettlementFields } from '@/core/model/settlement';
-import { isExternal } from '@/core/people/roster';
+import { isExternal, listAliasIds } from '@/core/people/roster';
 import { refuse } from '@/core/refusal';
 import { dropSuggestionsOf } from '@/core/suggestions/cleanup';
 import { isPaymentApp } from './methods';
@@ -22,19 +22,28 @@ const paymentSchema = z.strictObject({
 });
 export type Payment = z.infer<typeof paymentSchema>;
 
+/** Returns the settlements with the payer, payee and amount of `fields`, including those from before a takeover. */
+function listEqualSettlements(draft: Draft, fields: SettlementFields): Settlement[] {
+  const { amountMinor } = fields;
+  return listAliasIds(draft.group, fields.fromParticipantId).flatMap((fromParticipantId) =>
+    listAliasIds(draft.group, fields.toParticipantId).flatMap((toParticipantId) =>
+      draft.list('settlements', { fromParticipantId, toParticipantId, amountMinor }),
+    ),
+  );
+}
+
 function addSettlement(draft: Draft, { settlementId, fields, syncedSeq = 0, alikeSeen }: Payment): void {
   const payer = draft.person(fields.fromParticipantId);
   const payee = draft.person(fields.toParticipantId);
   if (payer.id === payee.id) refuse('invalid');
   if (isPaymentApp(fields.method) && [payer, payee].some(isExternal)) refuse('methodUnavailable');
 
-  const match = { fromParticipantId: payer.id, toParticipantId: payee.id, amountMinor: fields.amountMinor };
+  const after = { ...fields, fromParticipantId: payer.id, toParticipantId: payee.id };
   if (alikeSeen !== null) {
-    const matchCount = draft.list('settlements', match).filter(({ seq }) => seq > syncedSeq).length;
+    const matchCount = listEqualSettlements(draft, after).filter(({ seq }) => seq > syncedSeq).length;
     if (matchCount > alikeSeen) refuse('possibleDuplicate');
   }
 
-  const after = { ...fields, ...match };
   draft.create('settlements', settlementId, after);
   draft.log(settlementId, { type: 'settlement.added', after });
 }

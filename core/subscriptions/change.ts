@@ -3,8 +3,10 @@ import { dayAt } from '@/core/days/zone';
 import { deleteExpense, editExpense } from '@/core/expenses/commands';
 import type { Draft } from '@/core/ledger/draft';
 import { expenseFieldsSchema, fieldsOf, type ExpenseFields } from '@/core/model/expense';
+import type { Group } from '@/core/model/group';
 import { isLive } from '@/core/model/rows';
 import type { Subscription } from '@/core/model/subscription';
+import { resolveRow } from '@/core/people/resolve';
 import { refuse } from '@/core/refusal';
 import { billCycles, buildCycleExpense, getBilledExpenseId, hasBillablePeople } from './billing';
 import { buildPriceHistory } from './prices';
@@ -49,6 +51,25 @@ const serializeExpense = (expense: ExpenseFields) =>
 
 const isSameExpense = (a: ExpenseFields, b: ExpenseFields) => serializeExpense(a) === serializeExpense(b);
 
+/** Returns true if `expense` is what `subscription` billed for `day`, before or after a takeover of its people. */
+function isUneditedCycle(
+  group: Group,
+  expense: ExpenseFields,
+  subscription: Subscription,
+  day: Day,
+): boolean {
+  const billedTerms = {
+    ...subscription,
+    payerParticipantId: expense.payerParticipantId,
+    participantIds: expense.shares.map(({ participantId }) => participantId),
+  };
+  const resolvedTerms = resolveRow(group, 'subscriptions', billedTerms);
+  return (
+    isSameExpense(expense, buildCycleExpense(group, billedTerms, day)) &&
+    isSameExpense(buildCycleExpense(group, resolvedTerms, day), buildCycleExpense(group, subscription, day))
+  );
+}
+
 /**
  * Updates the expenses of `interimDays` to the terms of `after`, and deletes those that `after` does not bill.
  * An expense that its owner has edited or deleted is left unchanged. Returns the days whose expense it deleted.
@@ -62,11 +83,13 @@ function reviseInterimExpenses(
   const dueDays = listUnbilledDays(after, draft.today);
   const retractedDays: Day[] = [];
   for (const day of interimDays) {
-    const expense = draft.stored('expenses', getBilledExpenseId(before.id, day));
-    if (!isLive(expense) || !isSameExpense(expense, buildCycleExpense(draft.group, before, day))) continue;
+    const stored = draft.stored('expenses', getBilledExpenseId(before.id, day));
+    if (!isLive(stored) || !isUneditedCycle(draft.group, stored, before, day)) continue;
+    const expense = draft.live('expenses', stored.id);
     if (dueDays.includes(day)) {
       const revised = buildCycleExpense(draft.group, after, day);
-      if (!isSameExpense(expense, revised)) editExpense(draft, expense, revised);
+      const original = buildCycleExpense(draft.group, before, day);
+      if (!isSameExpense(original, revised)) editExpense(draft, expense, revised);
     } else {
       deleteExpense(draft, expense);
       retractedDays.push(day);

@@ -13,7 +13,7 @@ import {
 import { resolveId } from '@/core/people/roster';
 import { refuse } from '@/core/refusal';
 import { dropSuggestionsOf, listSuggestions } from '@/core/suggestions/cleanup';
-import { billSubscription, hasBillablePeople } from './billing';
+import { billSubscription, getBilledExpenseId, hasBillablePeople } from './billing';
 import { changeSubscription, getCommandDay } from './change';
 import { getNextPrice } from './prices';
 import {
@@ -66,6 +66,7 @@ const formShape = {
 export const subscriptionCommands = [
   groupCommand('subscription.add', formShape, (draft, { subscriptionId, backfill, ...command }) => {
     const commandDay = getCommandDay(draft);
+    if (!idSchema.safeParse(getBilledExpenseId(subscriptionId, commandDay)).success) refuse('invalid');
     const fields = validateFields(draft, command.fields, commandDay);
     const started = startBilling(fields, commandDay, backfill);
     const prices = [getNextPrice(started)];

@@ -24,6 +24,15 @@ function compareSortKeys(left, right, orderBy: Query['orderBy']) {
   return 0;
 }
 
+/** Returns a deep copy of `data`. Throws on an undefined value, as the Admin SDK does. */
+function cloneDocument(path: string, data: object) {
+  const json = JSON.stringify(data, (field, value) => {
+    if (value === undefined) throw new Error(`Field ${field} of ${path} is undefined.`);
+    return value;
+  });
+  return JSON.parse(json);
+}
+
 /** An in-memory `Database` with Firestore's query and precondition semantics. */
 export class MemoryDatabase implements Database {
   readonly documents = new Map<string, Snapshot>();
@@ -59,8 +68,7 @@ export class MemoryDatabase implements Database {
     this.commitCount++;
     for (const { path, data } of writes) {
       if (data === null) this.documents.delete(path);
-      else
-        this.documents.set(path, { path, data: JSON.parse(JSON.stringify(data)), version: this.commitCount });
+      else this.documents.set(path, { path, data: cloneDocument(path, data), version: this.commitCount });
     }
     for (const listener of this.commitListeners) listener(writes);
   }

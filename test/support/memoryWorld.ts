@@ -7,7 +7,7 @@ export function createMemoryWorld(services = {}) {
   const database = new MemoryDatabase();
   const server = createServer({
     db: database,
-    auth: { getUsers: async (users) => ({ users }) },
+    auth: { getUsers: async (users) => ({ users }), deleteUser: async () => {} },
     keyring: () => new Map([[1, Buffer.alloc(32, 1)]]),
     now: Date.now,
     logError(_message, error) {

@@ -1,5 +1,12 @@
 import { buildExpense, buildFormContext, buildGroup } from '@/test/support/expenseFixtures';
-import { getChangedValues, loadCopiedValues, loadQueuedValues, loadValues } from './values';
+import { createEqualSplit } from './split';
+import {
+  createBlankValues,
+  getChangedValues,
+  loadCopiedValues,
+  loadQueuedValues,
+  loadValues,
+} from './values';
 
 const context = buildFormContext();
 
@@ -45,4 +52,12 @@ describe('getChangedValues', () => {
       conversion: null,
     });
   });
+});
+
+test('a usual split is ignored once one of its people was taken over', () => {
+  const group = buildGroup({ chloe: { active: false, mergedInto: 'ben' } });
+  const usualSplit = { mode: 'equal', units: { anna: 1, ben: 0, chloe: 1 } };
+  expect(createBlankValues(buildFormContext(group), usualSplit).split).toEqual(
+    createEqualSplit(['anna', 'ben']),
+  );
 });

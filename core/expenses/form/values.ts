@@ -33,13 +33,15 @@ export interface FormContext {
 
 export function createBlankValues({ group, myId, today }: FormContext, usualSplit?: UsualSplit): FormValues {
   const activeIds = activePeople(group).map(({ id }) => id);
+  // A `usualSplit` saved before a takeover would drop the external person's units.
+  const predatesTakeover = group.people.some(({ id, mergedInto }) => mergedInto && usualSplit?.units[id]);
   return {
     title: '',
     amountText: '',
     date: today,
     category: null,
     payerId: myId,
-    split: createInitialSplit(activeIds, usualSplit),
+    split: createInitialSplit(activeIds, predatesTakeover ? undefined : usualSplit),
     note: '',
     isRefund: false,
     conversion: null,

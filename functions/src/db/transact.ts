@@ -1,8 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { isDeepStrictEqual } from 'node:util';
+import { Refused } from '@/core/refusal';
 import type { Query } from '@/core/store/query';
 import { Contention, type Database, type Snapshot } from './database';
 
-const GIVE_UP_AFTER_MS = 25_000;
+const RETRY_TIMEOUT_MS = 25_000;
 
 /**
  * Reads and writes that commit together. A document that was read and then written must still be as it was
@@ -69,15 +71,22 @@ export class Work {
     );
   }
 
+  /** Returns true if a document has changed since this transaction read it. */
+  async hasStaleReads(): Promise<boolean> {
+    if (this.read.size === 0) return false;
+    const snapshots = await this.db.getAll([...this.read.keys()]);
+    return snapshots.some(({ path, version }) => !isDeepStrictEqual(version, this.read.get(path)?.version));
+  }
+
   private remember(snapshots: readonly Snapshot[]): void {
     for (const snapshot of snapshots)
       if (!this.read.has(snapshot.path)) this.read.set(snapshot.path, snapshot);
   }
 }
 
-/** Runs `task` and commits it, from the start again whenever another writer came first. */
+/** Runs `task` and commits its writes, retrying with jitter after a conflict with a concurrent writer. */
 export async function transact<T>(db: Database, task: (work: Work) => Promise<T>): Promise<T> {
-  const deadline = performance.now() + GIVE_UP_AFTER_MS;
+  const deadline = performance.now() + RETRY_TIMEOUT_MS;
   for (let attempt = 0; ; attempt++) {
     const work = new Work(db);
     try {
@@ -85,7 +94,10 @@ export async function transact<T>(db: Database, task: (work: Work) => Promise<T>
       await work.commit();
       return result;
     } catch (error) {
-      if (!(error instanceof Contention) || performance.now() > deadline) throw error;
+      // Reads happen at different times, so a refusal can result from a state that never existed.
+      const isConflict =
+        error instanceof Contention || (error instanceof Refused && (await work.hasStaleReads()));
+      if (!isConflict || performance.now() > deadline) throw error;
       await sleep(Math.random() * Math.min(2000, 40 * 2 ** attempt));
     }
   }

@@ -1,6 +1,6 @@
+import type { User } from '@/core/model/user';
 import { asFailure, refuse } from '@/core/refusal';
 import { usageOf } from '@/core/store/queries';
-import { loadUser } from '../account/user';
 import { deleteAll } from '../db/bulk';
 import { Work } from '../db/transact';
 import type { Consequence, Feature } from '../feature';
@@ -11,17 +11,18 @@ const chargeActor: Consequence = async ({ user, ...scope }, { gates }) => {
   for (const gate of gates) await chargePlan({ ...scope, user }, gate);
 };
 
-/** Someone whom the creator lets back in needs room in their own plan. */
-const chargeReadmitted: Consequence = async (scope, { before, group }) => {
+/** Checks the group limit of each account that the creator reactivates. */
+const chargeReactivatedMembers: Consequence = async (scope, { before, group }) => {
   for (const userId of group.memberIds) {
     if (userId === scope.user?.id || before?.memberIds.includes(userId)) continue;
-    const user = await loadUser(scope.work, userId);
+    const user = await scope.work.get<User>(`users/${userId}`);
+    if (!user || user.deletedAt !== null) refuse('personUnavailable');
     if (await chargePlan({ ...scope, user }, 'groups').catch(asFailure)) refuse('memberAtLimit');
   }
 };
 
 export const plans: Feature = {
-  consequences: [chargeActor, chargeReadmitted],
+  consequences: [chargeActor, chargeReactivatedMembers],
   eraseAccount: ({ db }, userId) => deleteAll(db, usageOf(userId)),
   exportAccount: async ({ db }, userId) => ({ usageCounters: await new Work(db).query(usageOf(userId)) }),
 };
