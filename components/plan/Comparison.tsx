@@ -16,8 +16,8 @@ function Columns({ freeCell, proCell, children, className = '', ...viewProps }: 
   return (
     <View className={`min-h-9 flex-row ${className}`} {...viewProps}>
       <View className="flex-1 flex-row items-center gap-2.5 py-1.5 pl-3.5">{children}</View>
-      <View className="w-[18%] items-center justify-center">{freeCell}</View>
-      <View className="w-[26%] flex-row items-center justify-center gap-1 bg-accent-tint px-1">
+      <View className="w-[19%] items-center justify-center">{freeCell}</View>
+      <View className="w-[25%] flex-row items-center justify-center gap-1 bg-accent-tint px-1">
         {proCell}
       </View>
     </View>

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
+import { useAnnouncement } from '@/components/ui/announcements';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Body, Footer } from '@/components/ui/Screen';
@@ -31,8 +32,10 @@ const ERROR_TONES: Record<CheckoutError['kind'], Tone> = {
 function ErrorNotice({ error }: { error: CheckoutError }) {
   const { t } = useTranslation();
   const text = error.kind === 'refused' ? t(`refusals.${error.code}`) : t(`paywall.errors.${error.kind}`);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
-  return <Notice tone={ERROR_TONES[error.kind]} text={text} />;
+  const tone = ERROR_TONES[error.kind];
+  // `Notice` announces only the `bad` tone itself.
+  useAnnouncement(tone === 'bad' ? null : text);
+  return <Notice tone={tone} text={text} />;
 }
 
 /** Returns the plan with `selectedId`. The default is the plan that has a saving, or else the first. */
@@ -58,7 +61,7 @@ export function Offer({ checkout, gate }: { checkout: Checkout; gate: Gate | und
   return (
     <>
       <Body>
-        <Comparison gate={gate} />
+        {/* The plans and renewal terms come first, so that a small screen shows them with the buy button. */}
         {!plans && <SkeletonRows count={2} />}
         {plans?.length === 0 && (
           <Notice icon="alert-circle-outline" text={t('paywall.pricesFailed')}>
@@ -74,10 +77,14 @@ export function Offer({ checkout, gate }: { checkout: Checkout; gate: Gate | und
               onSelect={setSelectedId}
             />
             <Text variant="small" ink="muted" className="px-2 text-center">
-              {t(`paywall.terms.${plan.period}`, { price, store: APP_STORE.name })} {t('paywall.dataStays')}
+              {t(`paywall.terms.${plan.period}`, { price, store: APP_STORE.name })}
             </Text>
           </>
         )}
+        <Comparison gate={gate} />
+        <Text variant="small" ink="muted" className="px-2 text-center">
+          {t('paywall.dataStays')}
+        </Text>
         <View className="-my-2 flex-row flex-wrap justify-center">
           <Button
             small

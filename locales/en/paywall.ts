@@ -10,7 +10,7 @@ export const paywall = {
       hint: 'The free plan includes one group. Pro has room for them all.',
     },
     expenses: {
-      title: 'You’ve used this month’s {{limit}} expenses',
+      title: 'You’ve used this month’s {{limit}} expenses',
       hint: 'The count starts again on {{resetDay}}. With Pro you can carry on now.',
     },
     subscriptions: {

@@ -54,7 +54,7 @@ export const paywall: Texts['paywall'] = {
   periods: { monthly: 'Mensual', yearly: 'Anual' },
   billedMonthly: 'Se cobra cada mes',
   perMonth: '{{price}} al mes',
-  saving: 'Ahorra un {{percent}} %',
+  saving: '−{{percent}} %',
   getPro: 'Hazte Pro',
   buy: { monthly: 'Hazte Pro por {{price}} al mes', yearly: 'Hazte Pro por {{price}} al año' },
   terms: {

@@ -24,7 +24,7 @@ export const paywall: Texts['paywall'] = {
       hint: 'Il piano gratuito include una carta fedeltà. Con Pro ne tieni quante vuoi.',
     },
     receipts: {
-      title: 'Le foto degli scontrini fanno parte di Pro',
+      title: 'Gli scontrini fanno parte di Pro',
       hint: 'Allegane una a ogni spesa: la vedrà tutto il gruppo.',
     },
     analytics: {
