@@ -1,6 +1,7 @@
 import { expect, test } from './support/fixtures';
 import { confirmPersonAction, createGroup, getGroupRow, getPersonRow } from './support/groups';
 import { setAirplaneMode } from './support/network';
+import { expectPaywall } from './support/paywall';
 import { button, field, heading, sheet, text } from './support/phone';
 
 test('check 5: New group opens the Paywall for a free user with one group', async ({ world, open }) => {
@@ -11,7 +12,7 @@ test('check 5: New group opens the Paywall for a free user with one group', asyn
 
   await button(page, 'New group').click();
 
-  await expect(page).toHaveURL('/paywall?gate=groups');
+  await expectPaywall(page, 'Make room for another group');
 });
 
 test('a group created offline is pending until it syncs', async ({ world, open }) => {

@@ -6,6 +6,7 @@ import { readMediaFile } from '@/dev/functions/mediaDirectory';
 import { fillExpenseForm, getEntryRow, saveExpenseForm } from './support/expenses';
 import { expect, test } from './support/fixtures';
 import { setAirplaneMode } from './support/network';
+import { expectPaywall } from './support/paywall';
 import { button, field, go, sheet, signIn, text, toast } from './support/phone';
 import {
   addExpenseWithReceipt,
@@ -58,7 +59,7 @@ test('check 6: a receipt is Pro-only, and an attached photo appears in Expense d
   await test.step('Attach receipt opens the Paywall on the free plan', async () => {
     await openFilledForm(benPage);
     await button(benPage, 'Attach receipt').click();
-    await expect(benPage).toHaveURL(/\/paywall\?gate=receipts/);
+    await expectPaywall(benPage, 'Receipt photos are part of Pro');
   });
 
   await test.step('a Pro member attaches a large, sideways photo that carries a location', async () => {
