@@ -6,6 +6,7 @@ import { getTotal, stallHistory, tapDonut } from './support/analytics';
 import { addExpense, getEntryRow } from './support/expenses';
 import { expect, test } from './support/fixtures';
 import { setAirplaneMode } from './support/network';
+import { expectPaywall } from './support/paywall';
 import { button, go, sheet, tab, text } from './support/phone';
 
 const path = '/analytics';
@@ -161,5 +162,5 @@ test('analytics: a free member sees an example that leads to the Paywall', async
 
   await button(page, 'See your own with Pro').click();
 
-  await expect(page).toHaveURL(/\/paywall\?gate=analytics/);
+  await expectPaywall(page, 'Analytics are part of Pro');
 });
