@@ -5,6 +5,8 @@ import type { ExpenseFields } from '@/core/model/expense';
 import type { SettlementFields } from '@/core/model/settlement';
 import type { SubscriptionFields } from '@/core/model/subscription';
 import { resolveExpense } from '@/core/people/resolve';
+import { getCycleShare } from '@/core/subscriptions/costs';
+import { isSameRate } from '@/core/subscriptions/prices';
 import { describePayment, getTargetTitle } from './headline';
 import { formatMoney, getPersonName, isReader, type Reader } from './reader';
 
@@ -40,6 +42,15 @@ function describeDebt(debt: Transfer, reader: Reader): string {
 export const describePrice = ({ amountMinor, cycle }: SubscriptionFields, reader: Reader): string =>
   reader.t(`activity.price.${cycle}`, { amount: formatMoney(reader, amountMinor) });
 
+/** Returns the prices of `before` and `after` and the reader's new share, or '' if the prices are equal. */
+function describeNewPrice(before: SubscriptionFields, after: SubscriptionFields, reader: Reader): string {
+  if (isSameRate(before, after)) return '';
+  const prices = { oldPrice: describePrice(before, reader), newPrice: describePrice(after, reader) };
+  const shareMinor = getCycleShare(reader, after, reader.participantId);
+  if (shareMinor === undefined) return reader.t('activity.priceChange.withoutShare', prices);
+  return reader.t('activity.priceChange.withShare', { ...prices, share: formatMoney(reader, shareMinor) });
+}
+
 /** Returns the line under the headline, usually the amount, or '' if the event has none. */
 export function getDetail({ actorId, event }: Pick<Activity, 'actorId' | 'event'>, reader: Reader): string {
   switch (event.type) {
@@ -59,6 +70,8 @@ export function getDetail({ actorId, event }: Pick<Activity, 'actorId' | 'event'
     case 'subscription.added':
     case 'subscription.resumed':
       return describePrice(event.after, reader);
+    case 'subscription.edited':
+      return describeNewPrice(event.before, event.after, reader);
     case 'subscription.skipped':
     case 'subscription.unskipped':
       return formatDay(event.day, 'long', reader.locale);

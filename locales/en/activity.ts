@@ -175,6 +175,10 @@ export const activity = {
     monthly: '{{amount}} a month',
     yearly: '{{amount}} a year',
   },
+  priceChange: {
+    withShare: 'New price: {{newPrice}} (was {{oldPrice}}). Your share is {{share}}.',
+    withoutShare: 'New price: {{newPrice}} (was {{oldPrice}}).',
+  },
   field: {
     title: 'Title',
     name: 'Name',

@@ -24,7 +24,7 @@ export const push = {
     },
     subscriptions: {
       title: 'Subscription bills',
-      hint: 'When a cycle is billed',
+      hint: 'Each bill and price change',
     },
     reminders: {
       title: 'Reminders',

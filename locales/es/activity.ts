@@ -177,6 +177,10 @@ export const activity: Texts['activity'] = {
     monthly: '{{amount}} al mes',
     yearly: '{{amount}} al año',
   },
+  priceChange: {
+    withShare: 'Nuevo precio: {{newPrice}} (antes {{oldPrice}}). Tu parte es de {{share}}.',
+    withoutShare: 'Nuevo precio: {{newPrice}} (antes {{oldPrice}}).',
+  },
   field: {
     title: 'Título',
     name: 'Nombre',

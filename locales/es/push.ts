@@ -27,7 +27,7 @@ export const push: Texts['push'] = {
     },
     subscriptions: {
       title: 'Cobros de suscripciones',
-      hint: 'Cuando se cobra un ciclo',
+      hint: 'Con cada cobro o cambio de precio',
     },
     reminders: {
       title: 'Recordatorios',

@@ -177,6 +177,10 @@ export const activity: Texts['activity'] = {
     monthly: '{{amount}} par mois',
     yearly: '{{amount}} par an',
   },
+  priceChange: {
+    withShare: 'Nouveau prix : {{newPrice}} (au lieu de {{oldPrice}}). Votre part est de {{share}}.',
+    withoutShare: 'Nouveau prix : {{newPrice}} (au lieu de {{oldPrice}}).',
+  },
   field: {
     title: 'Titre',
     name: 'Nom',

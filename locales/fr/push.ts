@@ -27,7 +27,7 @@ export const push: Texts['push'] = {
     },
     subscriptions: {
       title: 'Échéances d’abonnement',
-      hint: 'À chaque échéance facturée',
+      hint: 'À chaque échéance ou changement de prix',
     },
     reminders: {
       title: 'Rappels',

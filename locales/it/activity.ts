@@ -177,6 +177,10 @@ export const activity: Texts['activity'] = {
     monthly: '{{amount}} al mese',
     yearly: '{{amount}} all’anno',
   },
+  priceChange: {
+    withShare: 'Nuovo prezzo: {{newPrice}} (prima {{oldPrice}}). La tua quota è {{share}}.',
+    withoutShare: 'Nuovo prezzo: {{newPrice}} (prima {{oldPrice}}).',
+  },
   field: {
     title: 'Titolo',
     name: 'Nome',

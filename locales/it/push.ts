@@ -26,7 +26,7 @@ export const push: Texts['push'] = {
     },
     subscriptions: {
       title: 'Addebiti degli abbonamenti',
-      hint: 'A ogni ciclo addebitato',
+      hint: 'A ogni addebito o cambio di prezzo',
     },
     reminders: {
       title: 'Promemoria',

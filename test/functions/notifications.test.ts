@@ -93,6 +93,37 @@ test('a cycle billed by saving a subscription does not notify the member who sav
   expect(listReceivers()).toEqual(['Ben', 'Chloé']);
 });
 
+describe('an edited subscription', () => {
+  async function editSubscription(options, patch) {
+    const subscriptions = new SubscriptionScenario(world, group);
+    const { id } = await subscriptions.add(anna, { name: 'Netflix', amountMinor: 1400, ...options });
+    await subscriptions.edit(anna, id, patch);
+    await runTrigger();
+  }
+
+  test('notifies only its other participants of a new price', async () => {
+    await editSubscription({ among: [anna, ben] }, { amountMinor: 1800 });
+    expect(listReceivers()).toEqual(['Ben']);
+  });
+
+  test('states the old price, the new price and the share of the recipient', async () => {
+    await editSubscription({ among: [anna, ben] }, { amountMinor: 1800 });
+    expect(getMessage(ben).body).toBe(
+      'Anna edited the subscription “Netflix”\nNew price: €18.00 a month (was €14.00 a month). Your share is €9.00.',
+    );
+  });
+
+  test('states only the prices to a payer without a share', async () => {
+    await editSubscription({ payer: ben, among: [anna] }, { amountMinor: 1800 });
+    expect(getMessage(ben).body).toMatch(/\(was €14\.00 a month\)\.$/);
+  });
+
+  test('notifies nobody if its price is unchanged', async () => {
+    await editSubscription({}, { name: 'Netflix Premium' });
+    expect(send).not.toHaveBeenCalled();
+  });
+});
+
 test('a reminder notifies only the debtor', async () => {
   const debt = { from: group.idOf(ben), to: group.idOf(anna), amountMinor: 334 };
   await runTrigger({ event: { type: 'reminder.sent', debt } });
