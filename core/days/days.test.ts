@@ -36,8 +36,21 @@ test('addMonths crosses a year boundary', () => {
 test.each([
   ['en', '1 June 2027'],
   ['it', '1 giugno 2027'],
-  ['fr', '1 juin 2027'],
+  ['fr', '1er juin 2027'],
   ['es', '1 de junio de 2027'],
 ])('formats a day in %s as %s', (locale, expected) => {
   expect(formatDay('2027-06-01', 'long', locale)).toBe(expected);
 });
+
+test.each([
+  ['short', '1er févr.', '2 févr.'],
+  ['medium', '1er févr. 2027', '2 févr. 2027'],
+  ['long', '1er février 2027', '2 février 2027'],
+  ['full', 'lundi 1er février 2027', 'mardi 2 février 2027'],
+])(
+  'the French %s style has an ordinal only on the first day of a month',
+  (style, expectedFirst, expectedSecond) => {
+    expect(formatDay('2027-02-01', style, 'fr')).toBe(expectedFirst);
+    expect(formatDay('2027-02-02', style, 'fr')).toBe(expectedSecond);
+  },
+);

@@ -29,8 +29,19 @@ const PATTERNS = {
 };
 export type DayStyle = keyof typeof PATTERNS;
 
-export const formatDay = (day: Day | Month, style: DayStyle, locale: Locale): string =>
-  format(parseISO(day), PATTERNS[style], { locale: LANGUAGES[locale] });
+/** Before a month name, the French locale formats the `do` token as "1er" on day 1 and as a cardinal otherwise. */
+const FRENCH_PATTERNS: Record<DayStyle, string> = {
+  ...PATTERNS,
+  short: 'do MMM',
+  medium: 'do MMM y',
+  long: 'do MMMM y',
+  full: 'EEEE do MMMM y',
+};
+
+export function formatDay(day: Day | Month, style: DayStyle, locale: Locale): string {
+  const patterns = locale === 'fr' ? FRENCH_PATTERNS : PATTERNS;
+  return format(parseISO(day), patterns[style], { locale: LANGUAGES[locale] });
+}
 
 /** The time of day on this device's clock. */
 export const formatTime = (time: number, locale: Locale): string =>
