@@ -1,6 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, Switch, Text, View } from 'react-native';
 
+const SWITCH_TRACK_COLORS = { false: '#8A849C', true: '#7FD1C7' };
+
 export function PanelSection({ title, children }: { title: string; children: ReactNode }) {
   return (
     <View style={panelStyles.section}>
@@ -46,7 +48,7 @@ export function PanelSwitch({
 }) {
   return (
     <PanelRow>
-      <Switch aria-label={label} value={on} onValueChange={onChange} />
+      <Switch aria-label={label} value={on} trackColor={SWITCH_TRACK_COLORS} onValueChange={onChange} />
       <PanelText>{label}</PanelText>
     </PanelRow>
   );
