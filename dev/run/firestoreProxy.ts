@@ -5,7 +5,7 @@ import { LOOPBACK, type Ports } from '../ports';
 /** A connected client always has a request open, so a session without one for this long is abandoned. */
 const IDLE_TIMEOUT_MS = 10_000;
 
-/** Tracks the listen targets of one WebChannel session, so that `close` can remove them. */
+/** Tracks the listen targets of one WebChannel session, and removes them when the session is abandoned. */
 class ListenSession {
   private readonly targetIds = new Set<number>();
   private messageCount = 0;
@@ -15,7 +15,9 @@ class ListenSession {
   constructor(
     private readonly database: string | null,
     private readonly channelUrl: string,
-  ) {}
+  ) {
+    this.startIdleTimer();
+  }
 
   recordMessages(requestBody: string): void {
     const params = new URLSearchParams(requestBody);
@@ -32,8 +34,7 @@ class ListenSession {
     clearTimeout(this.idleTimer);
     this.openRequestCount++;
     response.on('close', () => {
-      if (--this.openRequestCount > 0) return;
-      this.idleTimer = setTimeout(() => this.close().catch(() => undefined), IDLE_TIMEOUT_MS).unref();
+      if (--this.openRequestCount === 0) this.startIdleTimer();
     });
   }
 
@@ -45,13 +46,21 @@ class ListenSession {
       body.set(`req${index}___data__`, JSON.stringify({ database: this.database, removeTarget: targetId })),
     );
     this.targetIds.clear();
-    await fetch(`${this.channelUrl}&AID=0`, { method: 'POST', body });
+    await this.postToChannel('AID=0', body);
   }
 
-  /** Terminating the session makes a client that reconnects later open a new one. */
-  private async close(): Promise<void> {
-    await this.removeTargets();
-    await fetch(`${this.channelUrl}&TYPE=terminate`, { method: 'POST' });
+  private startIdleTimer(): void {
+    this.idleTimer = setTimeout(async () => {
+      await this.removeTargets();
+      // Terminating the session makes a client that reconnects later open a new one.
+      await this.postToChannel('TYPE=terminate');
+    }, IDLE_TIMEOUT_MS).unref();
+  }
+
+  /** Ignores a network error, which means that the emulator has stopped. */
+  private async postToChannel(query: string, body?: URLSearchParams): Promise<void> {
+    const options = { method: 'POST', headers: { connection: 'close' }, body };
+    await fetch(`${this.channelUrl}&${query}`, options).catch(() => undefined);
   }
 }
 
@@ -87,7 +96,7 @@ export function startFirestoreProxy(ports: Ports, host: string): Server {
 
     const upstream = request(
       url,
-      { method: incoming.method, headers: incoming.headers },
+      { method: incoming.method, headers: incoming.headers, agent: false },
       (upstreamResponse) => {
         if (!session) upstreamResponse.once('data', (chunk) => registerSession(url, body, String(chunk)));
         upstreamResponse.pipe(
@@ -96,7 +105,8 @@ export function startFirestoreProxy(ports: Ports, host: string): Server {
       },
     );
     upstream.on('error', () => response.destroy());
-    response.on('close', () => upstream.destroy());
+    // A POST always completes, because the emulator processes a session's messages strictly in order.
+    if (incoming.method === 'GET') response.on('close', () => upstream.destroy());
     upstream.end(body);
   }
 
