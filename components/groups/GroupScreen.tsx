@@ -8,7 +8,6 @@ import { GroupSubscriptions } from '@/components/subscriptions/GroupSubscription
 import { Screen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
 import { GroupCards } from '@/components/wallet/GroupCards';
-import { listedPeople } from '@/core/people/roster';
 import type { Ledger } from '@/lib/sync/ledger';
 import { GroupHeader } from './GroupHeader';
 import { InviteNudge } from './InviteNudge';
@@ -31,7 +30,7 @@ export function GroupScreen({ ledger }: { ledger: Ledger }) {
           onChange={(tab) => router.setParams({ tab })}
         />
       </GroupHeader>
-      {listedPeople(ledger.group).length === 1 && <InviteNudge groupId={ledger.group.id} />}
+      <InviteNudge ledger={ledger} />
       <ClaimPrompt ledger={ledger} className="mx-3.5 mt-3" />
       <View className="flex-1">
         {selectedTab === 'expenses' && <ExpenseList ledger={ledger} />}

@@ -12,6 +12,7 @@ export const groups = {
       cards: 'Cards',
     },
     aloneTitle: 'It’s just you so far',
+    onlyMemberTitle: 'Nobody else has joined yet',
     aloneHint: 'Invite the others, or add people who don’t use Quotino.',
     invite: 'Invite',
     addPerson: 'Add a person',
@@ -42,6 +43,7 @@ export const groups = {
   },
   leave: {
     action: 'Leave group',
+    settleFirst: 'Settle up first',
     title: 'Leave {{group}}?',
     owed: 'You are still owed {{amount}}. Leaving doesn’t clear it.',
     owing: 'You still owe {{amount}}. Leaving doesn’t clear it.',

@@ -14,6 +14,7 @@ export const groups: Texts['groups'] = {
       cards: 'Tarjetas',
     },
     aloneTitle: 'De momento solo estás tú',
+    onlyMemberTitle: 'Todavía no se ha unido nadie',
     aloneHint: 'Invita a los demás o añade a quien no usa Quotino.',
     invite: 'Invitar',
     addPerson: 'Añadir persona',
@@ -45,6 +46,7 @@ export const groups: Texts['groups'] = {
   },
   leave: {
     action: 'Salir del grupo',
+    settleFirst: 'Saldar cuentas primero',
     title: '¿Salir de {{group}}?',
     owed: 'Aún te deben {{amount}}. Salir no borra ese saldo.',
     owing: 'Aún debes {{amount}}. Salir no borra ese saldo.',

@@ -14,6 +14,7 @@ export const groups: Texts['groups'] = {
       cards: 'Cartes',
     },
     aloneTitle: 'Il n’y a que vous pour l’instant',
+    onlyMemberTitle: 'Personne ne vous a encore rejoint',
     aloneHint: 'Invitez les autres, ou ajoutez des personnes qui n’utilisent pas Quotino.',
     invite: 'Inviter',
     addPerson: 'Ajouter quelqu’un',
@@ -44,6 +45,7 @@ export const groups: Texts['groups'] = {
   },
   leave: {
     action: 'Quitter le groupe',
+    settleFirst: 'Régler d’abord les comptes',
     title: 'Quitter {{group}} ?',
     owed: 'On vous doit encore {{amount}}. Partir n’efface pas ce solde.',
     owing: 'Vous devez encore {{amount}}. Partir n’efface pas ce solde.',

@@ -14,6 +14,7 @@ export const groups: Texts['groups'] = {
       cards: 'Carte',
     },
     aloneTitle: 'Per ora ci sei solo tu',
+    onlyMemberTitle: 'Non è ancora entrato nessuno',
     aloneHint: 'Invita gli altri o aggiungi chi non usa Quotino.',
     invite: 'Invita',
     addPerson: 'Aggiungi persona',
@@ -44,6 +45,7 @@ export const groups: Texts['groups'] = {
   },
   leave: {
     action: 'Esci dal gruppo',
+    settleFirst: 'Prima salda i conti',
     title: 'Uscire da {{group}}?',
     owed: 'Ti devono ancora {{amount}}. Uscire non azzera il saldo.',
     owing: 'Devi ancora {{amount}}. Uscire non azzera il saldo.',
