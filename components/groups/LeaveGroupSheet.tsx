@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { openStatement } from '@/components/settle/routes';
+import { Button } from '@/components/ui/Button';
 import { useFormat } from '@/components/ui/useFormat';
 import { getBalanceStatus } from '@/core/groups/positions';
 import { isCreator } from '@/core/groups/roles';
@@ -19,6 +21,11 @@ export function LeaveGroupSheet({ ledger, onClose }: { ledger: Ledger; onClose()
   const net = netOf(group, me.id);
   const amount = format.money(Math.abs(net), group.currency);
   const title = t('groups.leave.title', { group: group.name });
+
+  function handleSettlePress() {
+    onClose();
+    openStatement(group.id, me.id);
+  }
 
   if (!successor) {
     return (
@@ -48,6 +55,10 @@ export function LeaveGroupSheet({ ledger, onClose }: { ledger: Ledger; onClose()
       onSubmit={() => dispatch({ type: 'person.leave', groupId: group.id })}
       onSuccess={() => router.dismissTo('/')}
       onClose={onClose}
-    />
+    >
+      {net !== 0 && (
+        <Button variant="outline" label={t('groups.leave.settleFirst')} onPress={handleSettlePress} />
+      )}
+    </CommandSheet>
   );
 }
