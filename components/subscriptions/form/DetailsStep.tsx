@@ -19,6 +19,7 @@ import { BillingFields } from './BillingFields';
 import { translateErrors } from './errorMessages';
 import { NameField } from './NameField';
 import { ParticipantFields } from './ParticipantFields';
+import { PriceChangeNote } from './PriceChangeNote';
 import { ScheduleSummary } from './ScheduleSummary';
 import type { SubscriptionFormState } from './useSubscriptionForm';
 
@@ -103,9 +104,12 @@ export function DetailsStep({ ledger, form }: { ledger: Ledger; form: Subscripti
             onToggle={form.toggleParticipant}
           />
         </View>
-        {preview && <ScheduleSummary context={context} state={preview.state} amountMinor={amountMinor} />}
+        {preview && <ScheduleSummary context={context} state={preview.state} />}
       </Body>
       <Footer>
+        {preview && amountMinor !== undefined && (
+          <PriceChangeNote context={context} state={preview.state} amountMinor={amountMinor} />
+        )}
         {preview && preview.expenseCount > 0 && (
           <Text variant="caption" ink="muted" className="text-center">
             {t('subscriptions.form.savingAdds', { count: preview.expenseCount })}
