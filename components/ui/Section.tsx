@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touch } from './Touch';
 
@@ -7,12 +8,14 @@ interface Props {
   title: string;
   /** At the right of the title: a figure, or with `onPress` a link. */
   aside?: string;
+  /** Shown before `aside` when it is a link. */
+  asideIcon?: IconName;
   onPress?(): void;
   children?: ReactNode;
 }
 
 /** A labelled part of a screen. Without children it is a list's heading. */
-export function Section({ title, aside, onPress, children }: Props) {
+export function Section({ title, aside, asideIcon, onPress, children }: Props) {
   const asideText = (
     <Text variant="label" ink="accent" numeric>
       {aside}
@@ -25,7 +28,11 @@ export function Section({ title, aside, onPress, children }: Props) {
           {title}
         </Text>
         {onPress ? (
-          <Touch onPress={() => onPress()} className="-my-2 min-h-11 min-w-11 items-end justify-center">
+          <Touch
+            onPress={() => onPress()}
+            className="-my-2 min-h-11 min-w-11 flex-row items-center justify-end gap-1"
+          >
+            {asideIcon && <Icon name={asideIcon} size={15} ink="accent" />}
             {asideText}
           </Touch>
         ) : (

@@ -41,10 +41,10 @@ export const subscriptions: Texts['subscriptions'] = {
     newest: 'Les plus récents',
   },
   due: {
-    today: 'Dû aujourd’hui',
-    tomorrow: 'Dû demain',
-    inDays: 'Dû dans {{dayCount}} jours',
-    onDay: 'Dû le {{day}}',
+    today: 'Prévu aujourd’hui',
+    tomorrow: 'Prévu demain',
+    inDays: 'Prévu dans {{dayCount}} jours',
+    onDay: 'Prévu le {{day}}',
   },
   card: {
     youPay: 'vous payez',
@@ -66,7 +66,7 @@ export const subscriptions: Texts['subscriptions'] = {
   },
   nonePaused: {
     title: 'Aucun abonnement en pause',
-    hint: 'Vous vous absentez ? Ouvrez un abonnement et mettez-le en pause : ces cycles ne seront pas facturés.',
+    hint: 'Vous vous absentez ? Ouvrez un abonnement et mettez-le en pause : ces échéances ne seront pas facturées.',
   },
   catalogue: {
     title: 'Choisir un service',
@@ -109,11 +109,11 @@ export const subscriptions: Texts['subscriptions'] = {
     noParticipants: 'Choisissez au moins une personne.',
   },
   backfill: {
-    title: 'Le début est dans le passé',
+    title: 'La date de début est passée',
     add_one: 'Ajouter {{count}} dépense passée',
     add_other: 'Ajouter {{count}} dépenses passées',
-    addHint: 'Une par cycle depuis le {{day}}',
-    next: 'Commencer au prochain cycle',
+    addHint: 'Une par échéance depuis le {{day}}',
+    next: 'Commencer à la prochaine échéance',
     nextHint: 'Rien n’est ajouté pour le passé',
   },
   dueDays: {
@@ -129,7 +129,7 @@ export const subscriptions: Texts['subscriptions'] = {
     noShare: 'aucune part',
     history: 'Déjà facturé',
     noHistory: 'Rien de facturé pour l’instant',
-    noHistoryHint: 'Chaque cycle devient une dépense à son échéance.',
+    noHistoryHint: 'Chaque échéance devient une dépense le jour venu.',
     skipped: 'Sautée',
     manage: 'Gérer',
     managedBy: 'Géré par {{name}}',
@@ -190,7 +190,7 @@ export const subscriptions: Texts['subscriptions'] = {
   },
   effects: {
     noneUntilResumed: 'Aucune nouvelle dépense jusqu’à la reprise.',
-    pausedNeverBilled: 'Les cycles tombant pendant la pause ne sont jamais facturés.',
+    pausedNeverBilled: 'Les échéances qui tombent pendant la pause ne sont jamais facturées.',
     noneOnDay: 'Le {{day}}, aucune dépense n’est ajoutée.',
     noneEver: 'Plus aucune dépense n’est ajoutée.',
     permanent: 'Il disparaît pour tout le groupe, avec son historique des prix. C’est définitif.',

@@ -109,7 +109,7 @@ export const subscriptions: Texts['subscriptions'] = {
     noParticipants: 'Scegli almeno una persona.',
   },
   backfill: {
-    title: 'L’inizio è nel passato',
+    title: 'La data di inizio è già passata',
     add_one: 'Aggiungi {{count}} spesa passata',
     add_other: 'Aggiungi {{count}} spese passate',
     addHint: 'Una per ogni ciclo dall’inizio ({{day}})',
@@ -145,7 +145,7 @@ export const subscriptions: Texts['subscriptions'] = {
     from: 'Decorrenza: {{day}}',
     changed: 'Nuovo prezzo: {{newAmount}} (prima {{oldAmount}})',
     appliesFrom: 'Primo addebito al nuovo prezzo: {{day}}.',
-    yourShareFrom: 'La tua quota è {{amount}}. Primo addebito: {{day}}.',
+    yourShareFrom: 'La tua quota è {{amount}}. Primo addebito al nuovo prezzo: {{day}}.',
   },
   notices: {
     skipped: 'Un addebito verrà saltato: {{day}}.',

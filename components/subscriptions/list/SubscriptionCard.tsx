@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PendingPill } from '@/components/common/PendingPill';
 import { usePeople } from '@/components/common/usePeople';
-import { QuestionedPill } from '@/components/expenses/QuestionedPill';
 import { AvatarStack } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -27,7 +26,7 @@ export function SubscriptionCard({ ledger, subscription }: { ledger: Ledger; sub
   const { currency } = ledger.group;
   const { id, name, amountMinor, cycle, participantIds } = subscription;
   const priceChange = getAnnouncedPriceChange(subscription, format.today);
-  const isQuestioned = ledger.suggestions.some(({ proposal }) => proposal.targetId === id);
+  const hasLeaveRequest = ledger.suggestions.some(({ proposal }) => proposal.targetId === id);
   const isEvenSplit = amountMinor % participantIds.length === 0;
 
   return (
@@ -65,7 +64,11 @@ export function SubscriptionCard({ ledger, subscription }: { ledger: Ledger; sub
               people={ledger.group.people.filter((person) => participantIds.includes(person.id))}
             />
             <View className="flex-1 flex-row flex-wrap justify-end gap-1.5">
-              {ledger.pendingIds.has(id) ? <PendingPill /> : isQuestioned && <QuestionedPill />}
+              {ledger.pendingIds.has(id) ? (
+                <PendingPill />
+              ) : (
+                hasLeaveRequest && <Pill tone="blue" label={t('suggestions.status.request')} />
+              )}
               <Pill {...describeStatus(subscription, format, t)} />
             </View>
           </View>

@@ -38,7 +38,11 @@ export function SubscriptionList({ ledgers, status, sectionTitle, header, footer
       sortOrder,
     ).map((subscription, index) => ({ ledger, subscription, isFirstInGroup: index === 0 })),
   );
-  const sortControl = { aside: t(`subscriptions.sort.${sortOrder}`), onPress: () => setSortSheetOpen(true) };
+  const sortControl = {
+    aside: t(`subscriptions.sort.${sortOrder}`),
+    asideIcon: 'swap-vertical' as const,
+    onPress: () => setSortSheetOpen(true),
+  };
   const emptyKey = status === 'active' ? 'noneActive' : 'nonePaused';
 
   return (
