@@ -9,8 +9,11 @@ export function StatementRow({ ledger, line }: { ledger: Ledger; line: Statement
   const { t } = useTranslation();
   const format = useFormat();
   const { currency } = ledger.group;
+  // No-break spaces keep each label on the same line as its amount.
   const postingTexts = line.postings.map(({ kind, amountMinor }) =>
-    t(`balances.statement.parts.${kind}`, { amount: format.money(Math.abs(amountMinor), currency) }),
+    t(`balances.statement.parts.${kind}`, {
+      amount: format.money(Math.abs(amountMinor), currency),
+    }).replaceAll(' ', '\u00a0'),
   );
   // The running balance sums all older entries, so it is wrong while some are missing.
   const runningBalance = ledger.complete

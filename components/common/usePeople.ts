@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Participant } from '@/core/model/group';
 import { newParticipant } from '@/core/people/membership';
 import { personOf } from '@/core/people/roster';
+import { getShortName } from '@/core/people/shortName';
 import type { Ledger } from '@/lib/sync/ledger';
 
 const UNKNOWN: Participant = {
@@ -22,6 +23,8 @@ export function namePeople(people: Participant[], myId: string, t: TFunction) {
     name,
     /** The same, but "You" for the reader. It stands alone: a sentence about the reader needs its own text. */
     label: (id: string) => (isMe(id) ? t('common.you') : name(id)),
+    /** Like `name`, but returns only the first name of a member if it is unambiguous. */
+    getShortName: (id: string) => (get(id).former ? name(id) : getShortName(get(id), people)),
   };
 }
 

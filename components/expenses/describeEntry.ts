@@ -32,7 +32,7 @@ function describeExpense(expense: Expense, context: Context): RowTexts {
   return {
     title: expense.title,
     subtitle: t(`expenses.row.${verb}.${subject}`, {
-      name: people.name(expense.payerParticipantId),
+      name: people.getShortName(expense.payerParticipantId),
       day: formatRowDay(expense, context),
     }),
     value: format.money(sign * expense.amountMinor, currency),

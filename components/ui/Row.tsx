@@ -46,8 +46,8 @@ export function Row(props: RowProps) {
     <>
       {leading}
       <View className="flex-1">
-        <View className="flex-row items-center gap-1.5">
-          <Text variant="row" ink={titleInk} numberOfLines={marks ? 1 : 2} className="shrink">
+        <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
+          <Text variant="row" ink={titleInk} numberOfLines={2} className="max-w-full">
             {title}
           </Text>
           {marks}

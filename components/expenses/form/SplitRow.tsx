@@ -38,8 +38,12 @@ export const SplitRow = memo(function SplitRow(props: Props) {
           <View className="flex-1">
             <Text variant="row" numberOfLines={2}>
               {people.label(participantId)}
-              {!!note && <Text variant="caption" ink="muted">{` · ${note}`}</Text>}
             </Text>
+            {!!note && (
+              <Text variant="caption" ink="muted">
+                {note}
+              </Text>
+            )}
             {isSelected && mode !== 'equal' && !!shareText && (
               <Text
                 testID={shareTestId}
