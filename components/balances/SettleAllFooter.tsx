@@ -41,10 +41,10 @@ export function SettleAllFooter({ ledger }: { ledger: Ledger }) {
   const amount = format.money(sum(debts.map(({ amountMinor }) => amountMinor)), group.currency);
   return (
     <Footer>
-      <Button icon="checkmark-done" label={t('balances.settleAll')} onPress={settleAllDebts} />
       <Text variant="caption" ink="muted" className="text-center">
         {t('balances.settleAllHint', { count: debts.length, amount })}
       </Text>
+      <Button icon="checkmark-done" label={t('balances.settleAll')} onPress={settleAllDebts} />
     </Footer>
   );
 }
