@@ -73,6 +73,7 @@ export function ActivityScreen() {
     [selectedLedger, allLedgers],
   );
   const { items, isLoading, hasOlder } = useFeed(ledgers, topic);
+  const isOffline = useOffline();
 
   return (
     <Screen>
@@ -93,7 +94,10 @@ export function ActivityScreen() {
         ListHeaderComponent={topic === null ? <AwaitingSuggestions ledgers={ledgers} /> : null}
         ListEmptyComponent={<EmptyFeed isLoading={isLoading} isFiltered={topic !== null} />}
         ListFooterComponent={
-          hasOlder ? <ShowOlderButton scopes={ledgers.map(({ group }) => ({ groupId: group.id }))} /> : null
+          <>
+            {isLoading && !isOffline && items.length > 0 && <SkeletonRows count={3} />}
+            {hasOlder && <ShowOlderButton scopes={ledgers.map(({ group }) => ({ groupId: group.id }))} />}
+          </>
         }
       />
     </Screen>
