@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { GroupTile } from '@/components/common/GroupTile';
+import { ManageSubscriptionRow } from '@/components/plan/ManageSubscriptionRow';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
@@ -39,7 +40,14 @@ export function DeletionReview({ onContinue }: { onContinue(): void }) {
   return (
     <>
       <Body>
-        {pro && <StoreSubscriptionNotice />}
+        {pro && (
+          <>
+            <StoreSubscriptionNotice />
+            <Card>
+              <ManageSubscriptionRow />
+            </Card>
+          </>
+        )}
         <GroupsSection />
         {SECTIONS.map((section) => (
           <Section key={section.name} title={t(`privacy.deletion.sections.${section.name}`)}>

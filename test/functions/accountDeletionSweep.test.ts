@@ -7,10 +7,10 @@ import { directoryMediaAdmin } from '@/dev/functions/mediaDirectory';
 import { newId, unwrap } from '@/dev/scenario/person';
 import { runJob, sweepJobs } from '@/functions/src/jobs/jobs';
 import { createMemoryWorld } from '../support/memoryWorld';
-import { createUniquePerson, findTraces, populateAccount } from '../support/privacyFixtures';
+import { createUniquePerson, findTraces, populateAccount, purchases } from '../support/privacyFixtures';
 import { testWorld } from '../support/world';
 
-const emulatedWorld = testWorld();
+const emulatedWorld = testWorld({ purchases });
 
 async function readFirestore() {
   const collections = await emulatedWorld.firestore.listCollections();
@@ -105,6 +105,7 @@ test('the sweep finds an undeleted account in every location that stores persona
     'media',
     'notices',
     'participants',
+    'purchases',
     'receipts',
     'supportRequests',
     'usageCounters',
@@ -167,7 +168,7 @@ test.each([
   let isInterrupted = true;
   while (isInterrupted) {
     const auth = { getUsers: async (users) => ({ users }), deleteUser: jest.fn() };
-    const world = createMemoryWorld({ auth, media: directoryMediaAdmin });
+    const world = createMemoryWorld({ auth, purchases, media: directoryMediaAdmin });
     const { person, identifiers } = await createFixture(world);
     await requestDeletion(person);
     isInterrupted = await interruptErasure(world, person, ++writeCount);

@@ -1,10 +1,10 @@
 import { exportGroupEntries } from '@/core/privacy/dataExport';
 import { newId } from '@/dev/scenario/person';
 import { fetchDataExport } from '@/lib/privacy/dataExport';
-import { createUniquePerson, IBAN, populateAccount } from '../support/privacyFixtures';
+import { createUniquePerson, IBAN, populateAccount, purchases } from '../support/privacyFixtures';
 import { refusal, testWorld } from '../support/world';
 
-const world = testWorld();
+const world = testWorld({ purchases });
 
 const findGroup = (dataExport, group) => dataExport.groups.find(({ id }) => id === group.id);
 const listTitles = ({ expenses }) => expenses.map(({ title }) => title).sort();
@@ -39,6 +39,7 @@ describe('the export of an account that has used every feature', () => {
     'deviceTokens',
     'supportRequests',
     'imports',
+    'purchases',
   ])('has %s', (key) => expect(dataExport[key].length).toBeGreaterThan(0));
 
   test('has the IBAN and the card code decrypted', () => {

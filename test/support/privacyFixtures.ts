@@ -1,3 +1,5 @@
+import { syncPlan } from '@/core/billing/api';
+import { DAY_MS } from '@/core/days/day';
 import { previewInvite } from '@/core/groups/invites';
 import { registerDeviceToken } from '@/core/notifications/api';
 import { saveOwnPayouts } from '@/core/payouts/api';
@@ -13,6 +15,11 @@ import { uploadImport } from '@/lib/imports/upload';
 import { buildRequest, SPLITWISE_CSV } from './importFixtures';
 
 export const IBAN = 'IT60X0542811101000000123456';
+
+/** The server's `purchases` service that `populateAccount` needs. It confirms every proof. */
+export const purchases = {
+  verify: async (proof: string) => ({ purchaseId: proof, expiresAt: Date.now() + DAY_MS }),
+};
 
 /** Creates a Pro account whose name occurs nowhere else in the database. */
 export const createUniquePerson = (world: World) => world.person(`Zoe${newId().slice(0, 8)}`, { pro: true });
@@ -66,6 +73,7 @@ export async function populateAccount(world: World, person: Person, group: Scena
   await group.pay(person, 'Pia', person, 500);
   await new SubscriptionScenario(world, group).add(person);
   await runImports(person);
+  unwrap(await person.call(syncPlan, { proof: `${name}-proof` }));
   unwrap(await person.call(registerDeviceToken, { token: `${name}-token`, platform: 'ios' }));
   const supportFields = { topic: 'idea', message: `From ${name}`, appVersion: '1.0.0', platform: 'ios' };
   unwrap(await person.call(sendSupportRequest, { ...supportFields, requestId: newId() }));
