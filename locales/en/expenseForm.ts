@@ -46,6 +46,8 @@ export const expenseForm = {
     over: '{{amount}} over',
     distribute: 'Split the rest',
   },
+  quotaLeft_one: 'This is your last free expense this month.',
+  quotaLeft_other: 'You have {{count}} free expenses left this month.',
   usualSplit: {
     title: 'Remember this split',
     hint: 'Your next expenses here start with it',

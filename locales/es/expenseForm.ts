@@ -48,6 +48,8 @@ export const expenseForm: Texts['expenseForm'] = {
     over: 'Sobran {{amount}}',
     distribute: 'Repartir el resto',
   },
+  quotaLeft_one: 'Es el último gasto del mes incluido en el plan gratuito.',
+  quotaLeft_other: 'Con el plan gratuito te quedan {{count}} gastos este mes.',
   usualSplit: {
     title: 'Recordar este reparto',
     hint: 'Tus próximos gastos aquí empiezan así',

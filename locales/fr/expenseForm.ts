@@ -48,6 +48,8 @@ export const expenseForm: Texts['expenseForm'] = {
     over: '{{amount}} de trop',
     distribute: 'Répartir le reste',
   },
+  quotaLeft_one: 'C’est la dernière dépense du mois avec l’offre gratuite.',
+  quotaLeft_other: 'Il vous reste {{count}} dépenses ce mois-ci avec l’offre gratuite.',
   usualSplit: {
     title: 'Mémoriser ce partage',
     hint: 'Proposé pour vos prochaines dépenses ici',

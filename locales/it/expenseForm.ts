@@ -48,6 +48,8 @@ export const expenseForm: Texts['expenseForm'] = {
     over: '{{amount}} di troppo',
     distribute: 'Dividi il resto',
   },
+  quotaLeft_one: 'È l’ultima spesa del mese inclusa nel piano gratuito.',
+  quotaLeft_other: 'Con il piano gratuito ti restano {{count}} spese questo mese.',
   usualSplit: {
     title: 'Ricorda questa divisione',
     hint: 'Le tue prossime spese qui partono così',

@@ -2,14 +2,7 @@ import { DAY_MS } from '@/core/days/day';
 import { createCard } from '@/dev/demo/cards';
 import { SubscriptionScenario } from '@/dev/scenario/subscriptions';
 import { readExpenseCount, readPlanStatus, setExpenseCount } from '@/test/support/plans';
-import {
-  addExpense,
-  createTrio,
-  fillExpenseForm,
-  getEntryRow,
-  getSaveButton,
-  saveExpenseForm,
-} from './support/expenses';
+import { createTrio, fillExpenseForm, getEntryRow, getSaveButton, saveExpenseForm } from './support/expenses';
 import { expect, test } from './support/fixtures';
 import { getGroupRow } from './support/groups';
 import {
@@ -30,8 +23,14 @@ test('check 4: the 31st expense of the month opens the Paywall and nothing is sa
   const { anna, group, path } = await createTrio(world);
   await setExpenseCount(world, anna, 29);
   const page = await open(anna, { path });
-  await addExpense(page, { amount: '5', title: 'Thirtieth' });
-  await expect.poll(() => readExpenseCount(world, anna)).toBe(30);
+
+  await test.step('the form announces the last free expense', async () => {
+    await button(page, 'Add expense').click();
+    await expect(text(page, 'This is your last free expense this month.')).toBeVisible();
+    await fillExpenseForm(page, { amount: '5', title: 'Thirtieth' });
+    await saveExpenseForm(page);
+    await expect.poll(() => readExpenseCount(world, anna)).toBe(30);
+  });
 
   await test.step('Add expense opens the Paywall', async () => {
     await button(page, 'Add expense').click();

@@ -15,7 +15,7 @@ import { getParkedExpense, getParkedFields } from '@/lib/expenses/parkedExpense'
 import { useSession } from '@/lib/session/hooks';
 import type { Ledger } from '@/lib/sync/ledger';
 import { ExpenseForm } from './ExpenseForm';
-import { DeletedNotice } from './notices';
+import { DeletedNotice, QuotaNotice } from './notices';
 import { useExpenseForm } from './useExpenseForm';
 
 /** Adds an expense. The route's `copy`, `fix` or `receipt` parameter prefills it. */
@@ -69,7 +69,7 @@ function NewExpenseForm({ ledger, source, receiptKey }: Props) {
       form={form}
       title={t(`expenseForm.${kind}.add`)}
       saveLabel={t(`expenseForm.${kind}.save`)}
-      notice={parked && !parked.newExpenseId && <DeletedNotice />}
+      notice={parked && !parked.newExpenseId ? <DeletedNotice /> : <QuotaNotice />}
       onSave={saveExpense}
     />
   );
