@@ -11,7 +11,6 @@ import { Body, Footer, Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useToast } from '@/components/ui/Toast';
 import { findExternalByName, type InvitePreview } from '@/core/groups/invites';
-import { claimPerson } from '@/lib/groups/claimPerson';
 import { redeemInvite } from '@/lib/groups/redeemInvite';
 import { useSession, useUser } from '@/lib/session/hooks';
 import { ClaimOptions, toAvatarPerson } from './ClaimOptions';
@@ -39,10 +38,8 @@ export function JoinPreview({ code, preview, onChangeCode }: Props) {
   async function handleJoinPress() {
     // After a timeout the account can already be a member, and its retry must not count as a second group.
     if (!session.ledgers.get(groupId) && !checkPlan('groups')) return;
-    if (!reportOutcome(await redeemInvite(session, code))) return;
-    if (claimedId !== null && reportOutcome(await claimPerson(session, groupId, claimedId))) {
-      showToast({ text: t('people.claim.sent', { name: creatorName }) });
-    }
+    if (!reportOutcome(await redeemInvite(session, { code, claimedId }))) return;
+    if (claimedId !== null) showToast({ text: t('people.claim.sent', { name: creatorName }) });
     if (navigation.isFocused()) openGroup();
   }
 
@@ -71,6 +68,7 @@ export function JoinPreview({ code, preview, onChangeCode }: Props) {
             onSelect={setClaimedId}
           />
         )}
+        <Button small variant="plain" label={t('groups.join.otherCode')} onPress={onChangeCode} />
       </Body>
       <Footer>
         {isMember ? (
@@ -78,7 +76,6 @@ export function JoinPreview({ code, preview, onChangeCode }: Props) {
         ) : (
           <Button label={t('groups.join.confirm')} onPress={handleJoinPress} />
         )}
-        <Button small variant="plain" label={t('groups.join.otherCode')} onPress={onChangeCode} />
       </Footer>
     </Screen>
   );

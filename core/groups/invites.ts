@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from '@/core/api/endpoint';
+import { idSchema } from '@/core/model/fields';
 import type { Group, GroupFields } from '@/core/model/group';
 import { activePeople, isExternal } from '@/core/people/roster';
 import { foldText } from '@/core/text';
@@ -24,7 +25,12 @@ const codeInputSchema = z.strictObject({ code: z.string().max(40) });
 
 export const previewInvite = endpoint('invite.preview', codeInputSchema).returning<InvitePreview>();
 
-export const joinGroup = endpoint('invite.join', codeInputSchema).returning<{
+/** `claimedId` is the external person that the caller claims to be. */
+const joinInputSchema = codeInputSchema.extend({ claimedId: idSchema.nullish() });
+
+export type JoinInput = z.infer<typeof joinInputSchema>;
+
+export const joinGroup = endpoint('invite.join', joinInputSchema).returning<{
   groupId: string;
   participantId: string;
 }>();

@@ -19,8 +19,12 @@ import {
   type ProposalTarget,
 } from './target';
 
+function findTarget(draft: Draft, proposal: Proposal): ProposalTarget | undefined {
+  return findProposalTarget(draft.group, { row: (kind, id) => draft.stored(kind, id) }, proposal);
+}
+
 function getTarget(draft: Draft, proposal: Proposal): ProposalTarget {
-  const target = findProposalTarget(draft.group, { row: (kind, id) => draft.stored(kind, id) }, proposal);
+  const target = findTarget(draft, proposal);
   return target ?? refuse(proposal.kind === 'claimPerson' ? 'personUnavailable' : 'notFound');
 }
 
@@ -86,6 +90,27 @@ function applyProposal(draft: Draft, { proposal, createdBy: senderId }: Suggesti
   }
 }
 
+/** Returns the actor's suggestions, open or declined, about `targetId`. */
+function listSentSuggestions(draft: Draft, targetId: string): Suggestion[] {
+  return listSuggestions(draft).filter(
+    ({ createdBy, proposal }) => createdBy === draft.me.id && proposal.targetId === targetId,
+  );
+}
+
+function sendSuggestion(draft: Draft, suggestionId: string, input: Proposal): void {
+  const proposal = validateProposal(draft, input);
+  for (const previous of listSentSuggestions(draft, proposal.targetId)) draft.remove('suggestions', previous);
+  draft.create('suggestions', suggestionId, { proposal, status: 'open' });
+  logSuggestionEvent(draft, 'suggestion.sent', draft.live('suggestions', suggestionId));
+}
+
+/** Sends the actor's claim of `targetId`, unless it was already sent or `targetId` is no longer an external person. */
+export function ensureClaim(draft: Draft, suggestionId: string, targetId: string): void {
+  const proposal: Proposal = { kind: 'claimPerson', targetId };
+  if (findTarget(draft, proposal) && listSentSuggestions(draft, targetId).length === 0)
+    sendSuggestion(draft, suggestionId, proposal);
+}
+
 const suggestionShape = { suggestionId: idSchema };
 
 /**
@@ -93,15 +118,9 @@ const suggestionShape = { suggestionId: idSchema };
  * previous one. `suggestion.accept` therefore applies exactly the proposal that the owner was shown.
  */
 export const suggestionCommands = [
-  groupCommand('suggestion.send', { ...suggestionShape, proposal: proposalSchema }, (draft, command) => {
-    const proposal = validateProposal(draft, command.proposal);
-    for (const previous of listSuggestions(draft)) {
-      if (previous.createdBy === draft.me.id && previous.proposal.targetId === proposal.targetId)
-        draft.remove('suggestions', previous);
-    }
-    draft.create('suggestions', command.suggestionId, { proposal, status: 'open' });
-    logSuggestionEvent(draft, 'suggestion.sent', draft.live('suggestions', command.suggestionId));
-  }),
+  groupCommand('suggestion.send', { ...suggestionShape, proposal: proposalSchema }, (draft, command) =>
+    sendSuggestion(draft, command.suggestionId, command.proposal),
+  ),
 
   groupCommand('suggestion.accept', suggestionShape, (draft, { suggestionId }) => {
     const suggestion = getReceivedSuggestion(draft, suggestionId);

@@ -1,4 +1,4 @@
-import { joinGroup } from '@/core/groups/invites';
+import { joinGroup, type JoinInput } from '@/core/groups/invites';
 import type { Refusal } from '@/core/refusal';
 import { fail, type Result } from '@/core/result';
 import type { Engine } from '@/lib/session/engine';
@@ -23,12 +23,12 @@ function waitForLedger({ ledgers, clock }: Dependencies, groupId: string): Promi
   });
 }
 
-/** Joins the group that has the invite `code`, and waits until its ledger is loaded. Safe to retry after a failure. */
+/** Joins the group that has `input.code`, and waits until its ledger is loaded. Safe to retry after a failure. */
 export async function redeemInvite(
   dependencies: Dependencies,
-  code: string,
+  input: JoinInput,
 ): Promise<Result<unknown, Refusal>> {
-  const result = await dependencies.remote.call(joinGroup, { code });
+  const result = await dependencies.remote.call(joinGroup, input);
   if (!result.ok) return result;
   const isLoaded = await waitForLedger(dependencies, result.value.groupId);
   return isLoaded ? result : fail({ code: 'offline' });

@@ -4,6 +4,7 @@ import type { Group } from '@/core/model/group';
 import { admitActor } from '@/core/people/membership';
 import { participantOf } from '@/core/people/roster';
 import { refuse } from '@/core/refusal';
+import { ensureClaim } from '@/core/suggestions/commands';
 import { loadUser } from '../account/user';
 import { transact } from '../db/transact';
 import { serve } from '../feature';
@@ -14,8 +15,11 @@ export const servePreview = serve(previewInvite, async (server, { userId }, { co
   buildInvitePreview(await resolveInviteCode(server, userId, code), userId),
 );
 
-/** Adds the caller to the group that has the invite `code`. Idempotent for an account that is already a member. */
-export const serveJoin = serve(joinGroup, async (server, { userId }, { code }) => {
+/**
+ * Adds the caller to the group that has the invite `code`. The claim of `claimedId` is stored in the same
+ * transaction, so a lost response cannot leave a member without it. Idempotent.
+ */
+export const serveJoin = serve(joinGroup, async (server, { userId }, { code, claimedId }) => {
   const { id: groupId, inviteCode } = await resolveInviteCode(server, userId, code);
 
   return transact(server.db, async (work) => {
@@ -26,10 +30,15 @@ export const serveJoin = serve(joinGroup, async (server, { userId }, { code }) =
     if (group?.inviteCode !== inviteCode) refuse('wrongCode');
 
     const participantId = participantOf(group, userId)?.id ?? randomUUID();
-    if (!group.memberIds.includes(userId)) {
+    const suggestionId = randomUUID();
+    const isMember = group.memberIds.includes(userId);
+    if (!isMember || claimedId) {
       await changeGroup({ server, work, user }, groupId, (draft) => {
-        admitActor(draft, participantId);
-        draft.log(participantId, { type: 'person.joined', participantId });
+        if (!isMember) {
+          admitActor(draft, participantId);
+          draft.log(participantId, { type: 'person.joined', participantId });
+        }
+        if (claimedId) ensureClaim(draft, suggestionId, claimedId);
       });
     }
     return { groupId, participantId };
