@@ -49,11 +49,14 @@ export function UploadStep({ requests, onComplete, onCancel }: Props) {
             )}
           </Notice>
         )}
-      </Body>
-      <Footer>
-        {refusal && <Button label={t('common.retry')} onPress={retryUpload} />}
+        {/* Outside the footer, where the second tap of a double tap on Import would press it. */}
         <Button variant="outline" label={t('common.cancel')} disabled={isPublishing} onPress={onCancel} />
-      </Footer>
+      </Body>
+      {refusal && (
+        <Footer>
+          <Button label={t('common.retry')} onPress={retryUpload} />
+        </Footer>
+      )}
     </>
   );
 }
