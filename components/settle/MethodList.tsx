@@ -5,8 +5,12 @@ import { ExternalIbanSheet } from '@/components/payouts/ExternalIbanSheet';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
-import { PAYMENT_METHODS, type PaymentMethod } from '@/core/model/settlement';
-import { getMethodAvailability, type PaymentContext } from '@/core/payouts/availability';
+import type { PaymentMethod } from '@/core/model/settlement';
+import {
+  getMethodAvailability,
+  listMethodsByAvailability,
+  type PaymentContext,
+} from '@/core/payouts/availability';
 import { isExternal } from '@/core/people/roster';
 import { isPaymentApp, type PaymentApp } from '@/core/settlements/methods';
 import type { Ledger } from '@/lib/sync/ledger';
@@ -87,7 +91,7 @@ export function MethodList({ ledger, context, amountMinor, handoff, selected, on
 
   return (
     <Section title={t('settle.method')} {...getEditLink()}>
-      <Card divided>{PAYMENT_METHODS.map(renderMethod)}</Card>
+      <Card divided>{listMethodsByAvailability(context).map(renderMethod)}</Card>
       {isIbanSheetOpen && (
         <ExternalIbanSheet
           ledger={ledger}

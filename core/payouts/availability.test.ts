@@ -1,6 +1,6 @@
 import { PAYMENT_METHODS } from '@/core/model/settlement';
 import { newParticipant } from '@/core/people/membership';
-import { getMethodAvailability } from './availability';
+import { getMethodAvailability, listMethodsByAvailability } from './availability';
 import { EMPTY_PAYOUT_DETAILS } from './details';
 
 const MEMBER = newParticipant({ id: 'member', groupId: 'group', userId: 'user', name: 'Marco' });
@@ -28,4 +28,9 @@ test.each([
   expect(PAYMENT_METHODS.filter((method) => getMethodAvailability(method, context).isSelectable)).toEqual(
     expected,
   );
+});
+
+test('selectable methods are listed before unavailable ones', () => {
+  const context = { payer: EXTERNAL, payee: MEMBER, currency: 'EUR', details: ALL_DETAILS };
+  expect(listMethodsByAvailability(context)).toEqual(['iban', 'cash', 'paypal', 'revolut', 'satispay']);
 });

@@ -1,5 +1,5 @@
 import type { Participant } from '@/core/model/group';
-import type { PaymentMethod } from '@/core/model/settlement';
+import { PAYMENT_METHODS, type PaymentMethod } from '@/core/model/settlement';
 import { hasAccess } from '@/core/people/roster';
 import { getAllowedMethods } from '@/core/settlements/methods';
 import { HANDLE_FIELDS, type PayoutDetails } from './details';
@@ -36,4 +36,13 @@ export function getMethodAvailability(
   if (destination) return { isSelectable: true, destination, reason: null };
   // A payee without access cannot save an IBAN, so a transfer to them can be recorded without one.
   return { isSelectable: !hasAccess(payee), destination: null, reason: 'notSaved' };
+}
+
+/** Returns every payment method, the selectable ones first. */
+export function listMethodsByAvailability(context: PaymentContext): PaymentMethod[] {
+  const isSelectable = (method: PaymentMethod) => getMethodAvailability(method, context).isSelectable;
+  return [
+    ...PAYMENT_METHODS.filter(isSelectable),
+    ...PAYMENT_METHODS.filter((method) => !isSelectable(method)),
+  ];
 }
