@@ -4,9 +4,9 @@ import type { Category } from '@/core/model/expense';
 /** Space-separated words, in lower case and without accents. A plural in `-s` also matches its singular. */
 export const CATEGORY_KEYWORDS: Partial<Record<Category, Record<Locale | 'brands', string>>> = {
   food: {
-    en: 'bakery bar barbecue bbq beer breakfast brunch burger cake coffee dinner drink food groceries grocery kebab lunch market meal milk picnic pizza pub restaurant sandwich snack supermarket sushi takeaway wine',
+    en: 'bakery bar barbecue bbq beer breakfast brunch burger cake coffee dinner drink food groceries grocery kebab lunch market meal milk noodles pasta picnic pizza pub ramen restaurant sandwich snack supermarket sushi takeaway wine',
     it: 'alimentari aperitivo birra birre caffe cena colazione frutta gelato mercato osteria panetteria panini pizze pizzeria pranzo ristorante spesa supermercato trattoria vino',
-    fr: 'apero biere boisson boulangerie cafe courses croissant dejeuner diner epicerie fondue fromage glace marche repas resto supermarche vin',
+    fr: 'apero biere boisson boulangerie cafe courses croissant dejeuner diner epicerie fondue fromage glace marche raclette repas resto supermarche vin',
     es: 'almuerzo bebida bocadillo cerveza comida compra desayuno fruta helado mercado merienda paella panaderia restaurante supermercado tapas',
     brands:
       'aldi auchan carrefour conad coop deliveroo esselunga glovo leclerc lidl mcdonald mercadona migros monoprix sainsbury starbucks tesco',
@@ -26,10 +26,10 @@ export const CATEGORY_KEYWORDS: Partial<Record<Category, Record<Locale | 'brands
     brands: 'edf endesa enel engie fastweb iberdrola iliad movistar vodafone',
   },
   transport: {
-    en: 'airport bike bus cab car diesel ferry flight fuel metro parking petrol scooter taxi toll train tram',
-    it: 'aereo aeroporto auto autobus autostrada benzina noleggio parcheggio pedaggio traghetto treni treno voli volo',
-    fr: 'aeroport autoroute avion carburant essence navette peage velo voiture vol',
-    es: 'aeropuerto aparcamiento bici coche gasolina peaje tranvia tren vuelo',
+    en: 'airport bike bus cab car diesel ferry flight fuel metro parking petrol rail scooter shinkansen subway taxi toll train tram',
+    it: 'aereo aeroporto auto autobus autostrada benzina funivia noleggio parcheggio pedaggio traghetto treni treno voli volo',
+    fr: 'aeroport autoroute avion carburant essence navette peage telepherique velo voiture vol',
+    es: 'aeropuerto aparcamiento bici coche gasolina peaje teleferico tranvia tren vuelo',
     brands:
       'blablacar bolt cabify easyjet flixbus hertz italo renfe ryanair sncf tgv trenitalia uber vueling',
   },

@@ -34,6 +34,7 @@ test.each([
   ['the start of an amount', '12,4', ['cafe']],
   ['an amount with grouping', '1.460,00', ['rent']],
   ['an original amount', '28.50', ['taxi']],
+  ['the code of an original currency', 'chf', ['taxi']],
   ['punctuation literally', '(ni', ['taxi']],
 ])('a query matches %s', (_, query, expected) => {
   expect(searchIds(query)).toEqual(expected);

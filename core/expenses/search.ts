@@ -27,7 +27,7 @@ export const NO_FILTERS: SearchFilters = {
 
 export interface SearchRecord {
   entry: Entry;
-  /** The title and the note, without case and accents. */
+  /** The title, the note and any original currency code, without case and accents. */
   text: string;
   /** The amount and any original amount, as `12.50`. */
   amounts: string[];
@@ -38,7 +38,11 @@ export function buildSearchIndex(entries: readonly Entry[], currency: string): S
     const amounts = [formatPlain(entry.amountMinor, currency, 'en')];
     if (!isExpense(entry)) return { entry, amounts, text: '' };
     if (entry.original) amounts.push(formatPlain(entry.original.amountMinor, entry.original.currency, 'en'));
-    return { entry, amounts, text: foldText(`${entry.title} ${entry.note}`) };
+    return {
+      entry,
+      amounts,
+      text: foldText(`${entry.title} ${entry.note} ${entry.original?.currency ?? ''}`),
+    };
   });
 }
 
