@@ -1,4 +1,4 @@
-import { router, useRoute } from 'expo-router';
+import { router, useLocalSearchParams, useRoute } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -7,18 +7,19 @@ import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
 import { useOffline, useSession } from '@/lib/session/hooks';
 
-/** At the top of every header: that the app is offline, and that a change was refused. */
+/** Shows the offline status and a link to the refused changes. The link is hidden on their list and in their forms. */
 export function SyncBanner() {
   const { t } = useTranslation();
-  const offline = useOffline();
-  const parked = useStore(
+  const isOffline = useOffline();
+  const refusedCount = useStore(
     useSession().outbox.store,
     ({ items }) => items.filter(({ refusal }) => refusal).length,
   );
-  const onList = useRoute().name === 'attention';
+  const { fix } = useLocalSearchParams<{ fix?: string }>();
+  const isResolvingRefusal = useRoute().name === 'attention' || fix !== undefined;
   return (
     <>
-      {offline && (
+      {isOffline && (
         <View
           role="status"
           aria-live="polite"
@@ -30,14 +31,14 @@ export function SyncBanner() {
           </Text>
         </View>
       )}
-      {parked > 0 && !onList && (
+      {refusedCount > 0 && !isResolvingRefusal && (
         <Touch
           onPress={() => router.navigate('/attention')}
           className="min-h-11 flex-row items-center gap-2 rounded-field bg-bad-tint px-3 py-1"
         >
           <Icon name="alert-circle-outline" size={18} ink="bad" />
           <Text variant="label" ink="bad" className="flex-1">
-            {t('common.attention', { count: parked })}
+            {t('common.attention', { count: refusedCount })}
           </Text>
           <Icon name="chevron-forward" size={16} ink="bad" />
         </Touch>
