@@ -3,7 +3,8 @@ export type Day = string;
 /** A calendar month, `YYYY-MM`. */
 export type Month = string;
 
-export const DAY_MS = 86_400_000;
+export const HOUR_MS = 3_600_000;
+export const DAY_MS = 24 * HOUR_MS;
 
 // Arithmetic runs in UTC, where every day has 24 hours.
 const toUtc = (day: Day) => new Date(`${day}T00:00:00Z`);

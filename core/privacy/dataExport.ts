@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from '@/core/api/endpoint';
+import { isCreator } from '@/core/groups/roles';
 import { idSchema } from '@/core/model/fields';
 import type { Group, Participant } from '@/core/model/group';
 import { ROW_KINDS, type RowKind, type Rows } from '@/core/model/rows';
@@ -28,7 +29,7 @@ export function buildGroupExport(group: Group, participant: Participant) {
     currency: group.currency,
     participantId: participant.id,
     isMember,
-    isCreator: participant.userId === group.creatorId,
+    isCreator: isCreator(group, participant),
     netMinor: netOf(group, participant.id),
     people: visiblePeople.map(({ id, name }) => ({ id, name })),
   };

@@ -3,6 +3,7 @@ import { mergeNewestFirst } from '@/core/ledger/order';
 import type { Expense } from '@/core/model/expense';
 import { isExpense, type Entry } from '@/core/model/rows';
 import type { Settlement } from '@/core/model/settlement';
+import { shareOf } from '@/core/split/shares';
 
 export const POSTING_KINDS = [
   'paid',
@@ -45,7 +46,7 @@ function getExpensePostings(expense: Expense, participantId: string): Posting[] 
       refund ? { kind: 'refundsReceived', amountMinor: -amountMinor } : { kind: 'paid', amountMinor },
     );
 
-  const shareMinor = expense.shares.find((share) => share.participantId === participantId)?.amountMinor ?? 0;
+  const shareMinor = shareOf(expense, participantId) ?? 0;
   if (shareMinor > 0)
     postings.push(
       refund

@@ -13,7 +13,7 @@ export async function openEntitlement({
   const refreshPlan = () => void planSync.refreshPlan();
 
   refreshPlan();
-  onClose(planSync.close);
+  onClose(planSync.stopSync);
   onClose(engine.connection.onChance(refreshPlan));
   onClose(
     engine.account.store.subscribe(({ user }, previous) => {

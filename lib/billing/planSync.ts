@@ -1,18 +1,19 @@
 import { syncPlan, type PlanSync } from '@/core/billing/api';
+import { HOUR_MS } from '@/core/days/day';
 import { isPro } from '@/core/plans/plan';
 import type { Refusal } from '@/core/refusal';
 import type { Result } from '@/core/result';
-import { retryDelay, type Stop } from '@/lib/clock';
 import { inTurn } from '@/lib/inTurn';
+import { createRetryingTask } from '@/lib/retryingTask';
 import type { Engine } from '@/lib/session/engine';
 import type { Billing, Entitlement } from './billing';
 
 /** The minimum interval between background syncs while the entitlement is unchanged. */
-export const SYNC_INTERVAL_MS = 3_600_000;
+export const SYNC_INTERVAL_MS = HOUR_MS;
 
 export const isRetryable = ({ code }: Refusal): boolean => code === 'offline' || code === 'serverFault';
 
-/** Keeps the account's plan in step with the store's entitlement. */
+/** Synchronises the account's plan with the store's entitlement. */
 export function createPlanSync(
   billing: Billing,
   { remote, clock, account, plan }: Pick<Engine, 'remote' | 'clock' | 'account' | 'plan'>,
@@ -20,9 +21,7 @@ export function createPlanSync(
   const runRequestSerially = inTurn();
   const runRefreshSerially = inTurn();
   let lastSync: { proof: string | undefined; syncedAt: number } | undefined;
-  let failureCount = 0;
-  let cancelRetry: Stop | undefined;
-  let isClosed = false;
+  const refreshTask = createRetryingTask(clock, () => runRefreshSerially(syncPlanIfDue));
 
   /** Sends `entitlement` to the server. Requests run serially, so an older status never replaces a newer one. */
   function submitEntitlement(entitlement: Entitlement | null): Promise<Result<PlanSync, Refusal>> {
@@ -45,25 +44,17 @@ export function createPlanSync(
   }
 
   /** Resolves to false if the sync must be retried. */
-  async function syncIfDue(): Promise<boolean> {
+  async function syncPlanIfDue(): Promise<boolean> {
     const entitlement = await billing.getEntitlement();
-    if (isClosed || !isSyncDue(entitlement)) return true;
+    if (refreshTask.isStopped() || !isSyncDue(entitlement)) return true;
     const result = await submitEntitlement(entitlement);
     return result.ok || !isRetryable(result.error);
   }
 
-  /** Picks up a renewal, refund, expiry or unconfirmed purchase, retrying with exponential backoff. */
-  async function refreshPlan(): Promise<void> {
-    const isSynced = await runRefreshSerially(syncIfDue).catch(() => false);
-    cancelRetry?.();
-    failureCount = isSynced ? 0 : failureCount + 1;
-    if (!isSynced && !isClosed) cancelRetry = clock.after(retryDelay(failureCount), () => void refreshPlan());
-  }
-
-  function close(): void {
-    isClosed = true;
-    cancelRetry?.();
-  }
-
-  return { submitEntitlement, refreshPlan, close };
+  return {
+    submitEntitlement,
+    /** Detects a renewal, refund, expiry or unconfirmed purchase, retrying with exponential backoff. */
+    refreshPlan: refreshTask.runTask,
+    stopSync: refreshTask.stopRetries,
+  };
 }

@@ -32,19 +32,19 @@ export async function openNotifications({ engine, services, onClose, onSignOut }
   async function refreshStatus(): Promise<void> {
     const status = await notifier.getPermission();
     store.setState({ status });
-    if (status === 'granted') void registration?.register();
+    if (status === 'granted') void registration?.registerToken();
   }
 
   if (push && registration) {
     refreshStatus().catch(console.error);
     onClose(engine.connection.onChance(() => void refreshStatus().catch(console.error)));
-    onClose(registration.close);
+    onClose(registration.stopRetries);
     onClose(
       push.onMessage((message) => {
         if (message.userId === engine.userId) notifier.show(message).catch(console.error);
       }),
     );
-    onSignOut(registration.unregister);
+    onSignOut(registration.unregisterToken);
     onSignOut(notifier.dismissAll);
   }
 

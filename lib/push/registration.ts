@@ -1,6 +1,6 @@
 import { registerDeviceToken, unregisterDeviceToken } from '@/core/notifications/api';
-import { retryDelay, type Stop } from '@/lib/clock';
 import { inTurn } from '@/lib/inTurn';
+import { createRetryingTask } from '@/lib/retryingTask';
 import type { Engine } from '@/lib/session/engine';
 import type { Push } from './push';
 
@@ -12,40 +12,29 @@ export function createTokenRegistration(
 ) {
   const runSerially = inTurn();
   let registeredToken: string | null = null;
-  let failureCount = 0;
-  let cancelRetry: Stop | undefined;
-  let isClosed = false;
+  const registrationTask = createRetryingTask(clock, () => runSerially(sendToken));
 
   /** Resolves to false if the registration must be retried. */
   async function sendToken(): Promise<boolean> {
     const token = await push.getToken();
-    if (isClosed || token === null || token === registeredToken) return true;
+    if (registrationTask.isStopped() || token === null || token === registeredToken) return true;
     const result = await remote.call(registerDeviceToken, { token, platform });
     if (result.ok) registeredToken = token;
     return result.ok;
   }
 
-  /** Registers the current token unless it is already registered, retrying with exponential backoff. */
-  async function register(): Promise<void> {
-    const isRegistered = await runSerially(sendToken).catch(() => false);
-    cancelRetry?.();
-    failureCount = isRegistered ? 0 : failureCount + 1;
-    if (!isRegistered && !isClosed)
-      cancelRetry = clock.after(retryDelay(failureCount), () => void register());
-  }
-
-  function close(): void {
-    isClosed = true;
-    cancelRetry?.();
-  }
-
-  function unregister(): Promise<void> {
-    close();
+  function unregisterToken(): Promise<void> {
+    registrationTask.stopRetries();
     return runSerially(async () => {
       const token = registeredToken ?? (await push.getToken());
       if (token !== null) await remote.call(unregisterDeviceToken, { token });
     });
   }
 
-  return { register, unregister, close };
+  return {
+    /** Registers the current token unless it is already registered, retrying with exponential backoff. */
+    registerToken: registrationTask.runTask,
+    unregisterToken,
+    stopRetries: registrationTask.stopRetries,
+  };
 }

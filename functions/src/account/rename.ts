@@ -1,9 +1,10 @@
-import type { Group, Participant } from '@/core/model/group';
+import type { Group } from '@/core/model/group';
 import type { User } from '@/core/model/user';
 import { participantOf } from '@/core/people/roster';
 import { transact, Work } from '../db/transact';
 import type { Server } from '../feature';
 import { changeGroup } from '../ledger/change';
+import { listParticipants } from './participants';
 
 function renameParticipant(server: Server, userId: string, groupId: string): Promise<void> {
   const userPath = `users/${userId}`;
@@ -27,9 +28,6 @@ function renameParticipant(server: Server, userId: string, groupId: string): Pro
 
 /** Copies the current `displayName` of `userId` to its participants. Idempotent and independent of event order. */
 export async function syncParticipantNames(server: Server, userId: string): Promise<void> {
-  const participants = await new Work(server.db).query<Participant>({
-    collection: 'participants',
-    where: [['userId', '==', userId]],
-  });
+  const participants = await listParticipants(new Work(server.db), userId);
   for (const { groupId } of participants) await renameParticipant(server, userId, groupId);
 }

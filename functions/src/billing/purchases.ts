@@ -1,5 +1,5 @@
-import { createHash } from 'node:crypto';
 import type { Query } from '@/core/store/query';
+import { createHashId } from '../db/ids';
 
 /** `purchases/{id}`. The id is the SHA-256 of the store's purchase id, so a purchase has at most one owner. */
 export interface Purchase {
@@ -11,8 +11,7 @@ export interface Purchase {
   createdAt: number;
 }
 
-export const hashPurchaseId = (purchaseId: string): string =>
-  createHash('sha256').update(purchaseId).digest('hex');
+export const hashPurchaseId = (purchaseId: string): string => createHashId(purchaseId);
 
 export const getPurchasePath = (id: string): string => `purchases/${id}`;
 

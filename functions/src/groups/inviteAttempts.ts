@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@/core/days/day';
 import { parseInviteCode } from '@/core/groups/inviteCode';
 import { LIMITS } from '@/core/limits';
 import type { Group } from '@/core/model/group';
@@ -6,7 +7,7 @@ import { loadUser } from '../account/user';
 import { transact, type Work } from '../db/transact';
 import type { Server } from '../feature';
 
-const RATE_LIMIT_WINDOW_MS = 3_600_000;
+const RATE_LIMIT_WINDOW_MS = HOUR_MS;
 
 /** `inviteAttempts/{userId}`: the rate limit state of one account. No client can read it. */
 export interface InviteAttempts {

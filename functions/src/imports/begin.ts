@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { HOUR_MS } from '@/core/days/day';
 import { beginImport, type ImportManifest } from '@/core/imports/api';
 import type { User } from '@/core/model/user';
 import { refuse } from '@/core/refusal';
@@ -16,7 +17,7 @@ import {
   type StagingImport,
 } from './records';
 
-const STAGING_LIFETIME_MS = 60 * 60_000;
+const STAGING_LIFETIME_MS = HOUR_MS;
 /** Longer than the function's timeout, so that no chunk is committed after the cleanup. */
 const CLEANUP_DELAY_MS = 10 * 60_000;
 export const MAX_OPEN_IMPORT_COUNT = 5;

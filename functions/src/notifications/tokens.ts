@@ -1,7 +1,7 @@
-import { createHash } from 'node:crypto';
 import { registerDeviceToken, unregisterDeviceToken } from '@/core/notifications/api';
 import type { Query } from '@/core/store/query';
 import { loadUser } from '../account/user';
+import { createHashId } from '../db/ids';
 import { transact, type Work } from '../db/transact';
 import { serve } from '../feature';
 
@@ -17,7 +17,7 @@ export interface DeviceToken {
   registeredAt: number;
 }
 
-const getTokenId = (token: string) => createHash('sha256').update(token).digest('hex');
+const getTokenId = (token: string) => createHashId(token);
 const getTokenPath = (token: string) => `deviceTokens/${getTokenId(token)}`;
 
 export const buildTokensQuery = (userId: string): Query<DeviceToken> => ({

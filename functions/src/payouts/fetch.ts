@@ -4,7 +4,7 @@ import { hasSharedPayouts, type PayoutDetails, type VersionedPayoutDetails } fro
 import { loadUser } from '../account/user';
 import { Work } from '../db/transact';
 import { serve, type Server } from '../feature';
-import { loadGroupAsMember } from './membership';
+import { loadGroupAsMember } from '../groups/membership';
 import { getExternalPayoutPath, unsealPayoutDetails } from './storage';
 
 export async function loadOwnPayouts(server: Server, userId: string): Promise<VersionedPayoutDetails> {

@@ -5,7 +5,7 @@ import { isExternal, listedPeople, participantOf } from '@/core/people/roster';
 import { refuse } from '@/core/refusal';
 import { groupsOf } from '@/core/store/queries';
 import { obey } from '../feature';
-import { loadGroupAsMember } from './membership';
+import { loadGroupAsMember } from '../groups/membership';
 import { getExternalPayoutPath, sealIban, type ExternalPayout } from './storage';
 import { publishPayoutVersion } from './versions';
 

@@ -1,5 +1,5 @@
-import { createHash } from 'node:crypto';
 import { refuse } from '@/core/refusal';
+import { createHashId } from '../db/ids';
 import { Work } from '../db/transact';
 import type { Server } from '../feature';
 import type { MediaAdmin, MediaFile } from './mediaAdmin';
@@ -27,7 +27,7 @@ export interface ReceiptRecord {
 }
 
 /** A key may contain characters that a document id cannot, so the id is its hash. */
-export const getReceiptId = (key: string): string => createHash('sha256').update(key).digest('hex');
+export const getReceiptId = (key: string): string => createHashId(key);
 
 export const getReceiptPath = (key: string): string => `receipts/${getReceiptId(key)}`;
 

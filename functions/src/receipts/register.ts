@@ -1,4 +1,4 @@
-import { DAY_MS } from '@/core/days/day';
+import { DAY_MS, HOUR_MS } from '@/core/days/day';
 import { registerReceipt } from '@/core/receipts/endpoints';
 import { PHOTO_MAX_BYTES } from '@/core/receipts/photo';
 import { refuse } from '@/core/refusal';
@@ -10,7 +10,7 @@ import { saveReceipt } from './lifecycle';
 import { createReceiptRecord, findReceipts, getReceiptPath, requireMedia } from './record';
 
 /** An older file is refused and the client uploads it again, so registration never races the orphan job. */
-const REGISTRATION_WINDOW_MS = 60 * 60 * 1000;
+const REGISTRATION_WINDOW_MS = HOUR_MS;
 const ORPHAN_MIN_AGE_MS = 2 * REGISTRATION_WINDOW_MS;
 
 /** Deletes an account's files that have no record: uploads whose reply never reached the client. */

@@ -8,8 +8,8 @@ import { loadUser } from '../account/user';
 import { deleteAll } from '../db/bulk';
 import { transact } from '../db/transact';
 import { serve, type Feature } from '../feature';
+import { loadGroupAsMember } from '../groups/membership';
 import { changeGroup } from '../ledger/change';
-import { loadGroupAsMember } from '../payouts/membership';
 
 /** `reminders/{debtorId}:{creditorId}`, readable by the server only: the rate limit of one debt. */
 interface Reminder {

@@ -1,0 +1,4 @@
+import { createHash } from 'node:crypto';
+
+/** Returns the SHA-256 of `text` in hexadecimal, which is a valid document id for any `text`. */
+export const createHashId = (text: string): string => createHash('sha256').update(text).digest('hex');
