@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { PagedCard } from '@/components/subscriptions/PagedCard';
 import { Card } from '@/components/ui/Card';
+import { PagedCard } from '@/components/ui/PagedCard';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { sumSpending, type SpendingItem } from '@/core/analytics/spending';

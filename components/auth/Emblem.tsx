@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { CategoryTile } from '@/components/common/category';
+import { BrandTile } from '@/components/ui/Brand';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { useEntrance } from '@/components/ui/Rise';
 import { TINT, type Tone } from '@/components/ui/tones';
-import { BrandTile } from './Brand';
 
 /** `x` and `y` are offsets from the center in points; `angle` is in degrees. */
 const TILE_LAYOUTS = [

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { LANGUAGE_NAMES, LanguageSheet } from '@/components/settings/LanguageSheet';
+import { LANGUAGE_NAMES, LanguageSheet } from '@/components/common/LanguageSheet';
 import { Chip } from '@/components/ui/Chip';
 import { usePreference, useRuntime } from '@/lib/app/hooks';
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { TextLink } from './TextLink';
+import { TextLink } from '@/components/ui/TextLink';
 
 /** Shown on every screen that can create an account. */
 export function PrivacyLink() {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PromptLink } from '@/components/ui/TextLink';
 import { useRuntime } from '@/lib/app/hooks';
 import { sendPasswordResetLink, sendSignInLink } from '@/lib/auth/emails';
 import { useAuthFlow } from './AuthNavigator';
@@ -9,7 +10,6 @@ import { useCloseScreen } from './navigation';
 import { PrivacyLink } from './PrivacyLink';
 import { SentEmail } from './SentEmail';
 import { SubmitButton } from './SubmitButton';
-import { PromptLink } from './TextLink';
 import { useAuthForm } from './useAuthForm';
 
 const LINK_TYPES = {

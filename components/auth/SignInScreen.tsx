@@ -3,6 +3,7 @@ import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { PromptLink, TextLink } from '@/components/ui/TextLink';
 import { usePreference, useRuntime } from '@/lib/app/hooks';
 import { signInWithPassword } from '@/lib/auth/signIn';
 import { useAuthFlow } from './AuthNavigator';
@@ -12,7 +13,6 @@ import { EmailField, PasswordField } from './fields';
 import { InviteNotice } from './InviteNotice';
 import { LanguageChip } from './LanguageChip';
 import { SubmitButton } from './SubmitButton';
-import { PromptLink, TextLink } from './TextLink';
 import { useAuthForm } from './useAuthForm';
 
 export function SignInScreen() {

@@ -4,6 +4,7 @@ import { ActivityIndicator, AppState, View } from 'react-native';
 import { Notice } from '@/components/ui/Notice';
 import { usePalette } from '@/components/ui/palette';
 import { Text } from '@/components/ui/Text';
+import { PromptLink, TextLink } from '@/components/ui/TextLink';
 import { useIdentity, usePreference, useRuntime } from '@/lib/app/hooks';
 import { sendVerificationEmail } from '@/lib/auth/emails';
 import { checkVerification, signOutUnverifiedUser } from '@/lib/auth/signUp';
@@ -12,7 +13,6 @@ import { FormError } from './fields';
 import { InviteNotice } from './InviteNotice';
 import { RestartSignUpSheet } from './RestartSignUpSheet';
 import { SentEmail } from './SentEmail';
-import { PromptLink, TextLink } from './TextLink';
 import { useAuthForm } from './useAuthForm';
 
 const POLL_INTERVAL_MS = 3000;

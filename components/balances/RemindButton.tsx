@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOutcome } from '@/components/common/useOutcome';
 import { usePeople } from '@/components/common/usePeople';
+import { useShareText } from '@/components/common/useShareText';
 import { IconButton } from '@/components/ui/IconButton';
 import { useToast } from '@/components/ui/Toast';
 import { useFormat } from '@/components/ui/useFormat';
@@ -10,7 +11,6 @@ import { hasAccess } from '@/core/people/roster';
 import { sendReminder } from '@/core/reminders/api';
 import { useSession } from '@/lib/session/hooks';
 import type { Ledger } from '@/lib/sync/ledger';
-import { useShareText } from './useShareText';
 
 /** Reminds the debtor of `transfer`: in the app if they have access, and otherwise through the share sheet. */
 export function RemindButton({ ledger, transfer }: { ledger: Ledger; transfer: Transfer }) {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePeople } from '@/components/common/usePeople';
+import { useShareText } from '@/components/common/useShareText';
 import { Section } from '@/components/ui/Section';
 import { useFormat } from '@/components/ui/useFormat';
 import type { Ledger } from '@/lib/sync/ledger';
-import { useShareText } from './useShareText';
 
 export function TransfersHeading({ ledger }: { ledger: Ledger }) {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOutcome } from '@/components/common/useOutcome';
+import { useReopenedBalanceWarnings } from '@/components/common/useReopenedBalanceWarnings';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useToast } from '@/components/ui/Toast';
 import { fieldsOf, type Expense } from '@/core/model/expense';
 import { useSession } from '@/lib/session/hooks';
 import type { Ledger } from '@/lib/sync/ledger';
-import { useReopenedBalanceWarnings } from './useReopenedBalanceWarnings';
 
 interface Props {
   ledger: Ledger;

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PendingPill } from '@/components/common/PendingPill';
+import { isQuestioned, QuestionedPill } from '@/components/common/QuestionedPill';
 import { usePeople, type People } from '@/components/common/usePeople';
 import { Icon, IconTile, type IconName } from '@/components/ui/Icon';
 import { useFormat } from '@/components/ui/useFormat';
@@ -11,7 +12,6 @@ import type { Ledger } from '@/lib/sync/ledger';
 import { describeEntry, type RowTexts } from './describeEntry';
 import { EntryRowLayout } from './EntryRowLayout';
 import { ExpenseTile } from './ExpenseTile';
-import { isQuestioned, QuestionedPill } from './QuestionedPill';
 
 /** Each text that is given replaces the row's default. */
 interface DisplayOptions extends Omit<RowTexts, 'title'> {

@@ -1,5 +1,5 @@
 import { CategoryTile } from '@/components/common/category';
-import { ServiceTile } from '@/components/subscriptions/ServiceTile';
+import { ServiceTile } from '@/components/common/ServiceTile';
 import { IconTile } from '@/components/ui/Icon';
 import type { Expense } from '@/core/model/expense';
 

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { CommandSheet } from '@/components/common/CommandSheet';
 import { getBalancesPath } from '@/components/settle/routes';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import { isSettled } from '@/core/balances/nets';
 import { useOffline, useSession } from '@/lib/session/hooks';
 import type { Ledger } from '@/lib/sync/ledger';
-import { CommandSheet } from './CommandSheet';
 
 interface Props {
   ledger: Ledger;

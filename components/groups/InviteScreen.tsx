@@ -4,8 +4,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { useShareText } from '@/components/balances/useShareText';
+import { CommandSheet } from '@/components/common/CommandSheet';
 import { GroupTile } from '@/components/common/GroupTile';
+import { useShareText } from '@/components/common/useShareText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -21,7 +22,6 @@ import { isCreator } from '@/core/groups/roles';
 import type { Group } from '@/core/model/group';
 import { useSession } from '@/lib/session/hooks';
 import type { Ledger } from '@/lib/sync/ledger';
-import { CommandSheet } from './CommandSheet';
 import { CreatorOnlyScreen } from './CreatorOnlyScreen';
 
 const buildInviteLink = (group: Group) => createURL(`invite/${group.inviteCode}`);

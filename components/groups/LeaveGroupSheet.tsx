@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { CommandSheet } from '@/components/common/CommandSheet';
 import { openStatement } from '@/components/settle/routes';
 import { Button } from '@/components/ui/Button';
 import { useFormat } from '@/components/ui/useFormat';
@@ -9,7 +10,6 @@ import { heirOf } from '@/core/people/membership';
 import { netOf } from '@/core/people/roster';
 import { useSession } from '@/lib/session/hooks';
 import type { Ledger } from '@/lib/sync/ledger';
-import { CommandSheet } from './CommandSheet';
 import { EraseGroupSheet } from './DeleteGroupSheet';
 
 export function LeaveGroupSheet({ ledger, onClose }: { ledger: Ledger; onClose(): void }) {

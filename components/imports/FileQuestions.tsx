@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { CurrencySheet } from '@/components/ui/CurrencySheet';
 import { IconTile } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
@@ -8,7 +9,6 @@ import { Section } from '@/components/ui/Section';
 import { useFormat } from '@/components/ui/useFormat';
 import { DATE_ORDERS, type ImportOptions } from '@/core/imports/types';
 import { capitalise } from '@/core/text';
-import { ChoiceRow } from './ChoiceRow';
 import type { ImportFile } from './useImportFile';
 import type { ImportForm } from './useImportForm';
 

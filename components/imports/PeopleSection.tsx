@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -10,7 +11,6 @@ import { Tick } from '@/components/ui/Toggle';
 import { balanceTone } from '@/components/ui/tones';
 import { useFormat } from '@/components/ui/useFormat';
 import type { ImportGroup } from '@/core/imports/types';
-import { ChoiceRow } from './ChoiceRow';
 import type { ImportFile } from './useImportFile';
 
 function PersonBalances({ groups, personIndex }: { groups: readonly ImportGroup[]; personIndex: number }) {

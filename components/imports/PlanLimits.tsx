@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { IconTile } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
 import { IMPORT_SCOPES } from '@/core/imports/request';
 import { fitsFreePlan, FREE_LIMITS } from '@/core/plans/plan';
 import { usePlan } from '@/lib/session/hooks';
-import { ChoiceRow } from './ChoiceRow';
 import type { ImportForm } from './useImportForm';
 
 const SCOPE_TILES = {

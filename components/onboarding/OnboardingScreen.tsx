@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BrandTile } from '@/components/auth/Brand';
 import { InviteNotice } from '@/components/auth/InviteNotice';
 import { ScreenExit, useCloseScreen } from '@/components/auth/navigation';
-import { TextLink } from '@/components/auth/TextLink';
+import { BrandTile } from '@/components/ui/Brand';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { TextLink } from '@/components/ui/TextLink';
 import { usePreference, useRuntime } from '@/lib/app/hooks';
 import { TutorialPager } from './TutorialPager';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import Animated, { clamp, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { BrandGradient } from '@/components/auth/Brand';
+import { BrandGradient } from '@/components/ui/Brand';
 import { Icon } from '@/components/ui/Icon';
 import { useEntrance } from '@/components/ui/Rise';
 import { Text } from '@/components/ui/Text';

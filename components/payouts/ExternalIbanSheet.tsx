@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFirstDefined } from '@/components/common/useFirstDefined';
 import { usePeople } from '@/components/common/usePeople';
-import { useFirstDefined } from '@/components/settle/useFirstDefined';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { useFirstDefined } from '@/components/common/useFirstDefined';
 import { useLeaveGuard } from '@/components/common/useLeaveGuard';
 import { useOutcome } from '@/components/common/useOutcome';
-import { useFirstDefined } from '@/components/settle/useFirstDefined';
 import { useRefusedItem } from '@/components/common/useRefusedItem';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';

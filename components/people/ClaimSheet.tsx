@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { CommandSheet } from '@/components/groups/CommandSheet';
+import { CommandSheet } from '@/components/common/CommandSheet';
 import { getCreatorName, isCreator } from '@/core/groups/roles';
 import { claimPerson } from '@/lib/groups/claimPerson';
 import { useSession } from '@/lib/session/hooks';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { CommandSheet } from '@/components/groups/CommandSheet';
+import { CommandSheet } from '@/components/common/CommandSheet';
 import { getDepartureEffects } from '@/core/groups/personActions';
 import { isExternal } from '@/core/people/roster';
 import { useSession } from '@/lib/session/hooks';

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { LANGUAGE_NAMES, LanguageSheet } from '@/components/common/LanguageSheet';
 import { Card } from '@/components/ui/Card';
 import { Icon, IconTile, type IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
@@ -9,7 +10,6 @@ import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
 import { THEMES, type Theme } from '@/core/model/user';
 import { useUser } from '@/lib/session/hooks';
-import { LANGUAGE_NAMES, LanguageSheet } from './LanguageSheet';
 import { useProfileUpdate } from './useProfileUpdate';
 
 const THEME_ICONS: Record<Theme, IconName> = {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Modal, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
-import { BrandGradient, BrandMark } from '@/components/auth/Brand';
+import { BrandGradient, BrandMark } from '@/components/ui/Brand';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 

@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useFirstDefined } from '@/components/common/useFirstDefined';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Hero } from '@/components/ui/Hero';
@@ -8,7 +9,6 @@ import { findTransfer } from '@/core/settlements/payments';
 import type { Ledger } from '@/lib/sync/ledger';
 import { getBalancesPath } from './routes';
 import { SettleForm } from './SettleForm';
-import { useFirstDefined } from './useFirstDefined';
 
 export function SettleScreen({ ledger }: { ledger: Ledger }) {
   const { from = '', to = '' } = useLocalSearchParams<{ from?: string; to?: string }>();

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useOutcome } from '@/components/common/useOutcome';
+import { playSuccessHaptic } from '@/components/ui/haptics';
 import { useToast } from '@/components/ui/Toast';
 import { isSettled } from '@/core/balances/nets';
 import type { Payment } from '@/core/settlements/commands';
@@ -8,7 +9,6 @@ import { getConfirmedSeq } from '@/lib/activity/sync';
 import type { Queued } from '@/lib/session/dispatch';
 import { useSession } from '@/lib/session/hooks';
 import type { Ledger } from '@/lib/sync/ledger';
-import { playSuccessHaptic } from './haptics';
 
 export function getSyncSnapshot(ledger: Ledger): SyncSnapshot {
   return { syncedSeq: getConfirmedSeq(ledger), settlements: ledger.settlements };

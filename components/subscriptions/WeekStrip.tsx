@@ -52,7 +52,7 @@ export function WeekStrip() {
           <Button
             small
             variant="plain"
-            label={t('subscriptions.showMore', { rowCount: bills.length - MAX_BILL_ROWS })}
+            label={t('common.showMore', { rowCount: bills.length - MAX_BILL_ROWS })}
             onPress={openCalendar}
           />
         )}

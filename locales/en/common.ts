@@ -13,6 +13,7 @@ export const common = {
   retry: 'Retry',
   undo: 'Undo',
   share: 'Share',
+  showMore: 'Show {{rowCount}} more',
   copy: 'Copy',
   copied: 'Copied',
   search: 'Search',

@@ -2,7 +2,6 @@ export const subscriptions = {
   add: 'Add subscription',
   edit: 'Edit subscription',
   perPerson: 'Each person, per month',
-  showMore: 'Show {{rowCount}} more',
   yourShare: 'your share {{amount}}',
   notInvolved: 'not involved',
   cycle: {

@@ -15,6 +15,7 @@ export const common: Texts['common'] = {
   retry: 'Reintentar',
   undo: 'Deshacer',
   share: 'Compartir',
+  showMore: 'Ver {{rowCount}} más',
   copy: 'Copiar',
   copied: 'Copiado',
   search: 'Buscar',

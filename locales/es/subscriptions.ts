@@ -4,7 +4,6 @@ export const subscriptions: Texts['subscriptions'] = {
   add: 'Añadir suscripción',
   edit: 'Editar suscripción',
   perPerson: 'Por persona, al mes',
-  showMore: 'Ver {{rowCount}} más',
   yourShare: 'tu parte {{amount}}',
   notInvolved: 'no participas',
   cycle: {

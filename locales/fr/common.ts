@@ -15,6 +15,7 @@ export const common: Texts['common'] = {
   retry: 'Réessayer',
   undo: 'Annuler',
   share: 'Partager',
+  showMore: 'En voir {{rowCount}} de plus',
   copy: 'Copier',
   copied: 'Copié',
   search: 'Rechercher',

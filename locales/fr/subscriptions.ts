@@ -4,7 +4,6 @@ export const subscriptions: Texts['subscriptions'] = {
   add: 'Ajouter un abonnement',
   edit: 'Modifier l’abonnement',
   perPerson: 'Par personne et par mois',
-  showMore: 'En voir {{rowCount}} de plus',
   yourShare: 'votre part {{amount}}',
   notInvolved: 'sans vous',
   cycle: {

@@ -15,6 +15,7 @@ export const common: Texts['common'] = {
   retry: 'Riprova',
   undo: 'Annulla',
   share: 'Condividi',
+  showMore: 'Mostra di più ({{rowCount}})',
   copy: 'Copia',
   copied: 'Copiato',
   search: 'Cerca',

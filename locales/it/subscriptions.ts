@@ -4,7 +4,6 @@ export const subscriptions: Texts['subscriptions'] = {
   add: 'Aggiungi abbonamento',
   edit: 'Modifica abbonamento',
   perPerson: 'A testa, al mese',
-  showMore: 'Mostra di più ({{rowCount}})',
   yourShare: 'tua quota {{amount}}',
   notInvolved: 'non partecipi',
   cycle: {

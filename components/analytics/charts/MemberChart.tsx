@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { PagedCard } from '@/components/subscriptions/PagedCard';
 import { Avatar } from '@/components/ui/Avatar';
+import { PagedCard } from '@/components/ui/PagedCard';
 import type { Colour } from '@/components/ui/palette';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';

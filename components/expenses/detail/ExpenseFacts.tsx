@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ServiceTile } from '@/components/common/ServiceTile';
 import { usePeople } from '@/components/common/usePeople';
-import { ServiceTile } from '@/components/subscriptions/ServiceTile';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ConflictNotice } from '@/components/common/ConflictNotice';
 import { Missing } from '@/components/common/Missing';
 import { useOutcome } from '@/components/common/useOutcome';
 import { useRefusedItem } from '@/components/common/useRefusedItem';
@@ -15,7 +16,7 @@ import { useExpenseOwner } from '../useExpenseOwner';
 import { useRouteExpense } from '../useRouteExpense';
 import { ExpenseForm } from './ExpenseForm';
 import { NewExpenseScreen } from './NewExpenseScreen';
-import { ConflictNotice, DeletedNotice, SuggestionNotice } from './notices';
+import { DeletedNotice, SuggestionNotice } from './notices';
 import { useExpenseEdit } from './useExpenseEdit';
 
 /** Edits the reader's own expense, or suggests a change to someone else's. */

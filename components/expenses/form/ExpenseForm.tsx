@@ -1,6 +1,7 @@
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type ScrollView, type TextInput } from 'react-native';
+import { useReopenedBalanceWarnings } from '@/components/common/useReopenedBalanceWarnings';
 import { ReceiptField } from '@/components/receipts/ReceiptField';
 import { ReceiptPeek } from '@/components/receipts/ReceiptPeek';
 import { Button } from '@/components/ui/Button';
@@ -13,7 +14,6 @@ import { evaluateForm } from '@/core/expenses/form/evaluate';
 import { buildCategoryHistory } from '@/core/expenses/suggestCategory';
 import type { ExpenseFields } from '@/core/model/expense';
 import type { Ledger } from '@/lib/sync/ledger';
-import { useReopenedBalanceWarnings } from '../useReopenedBalanceWarnings';
 import { AmountHeader } from './AmountHeader';
 import { ConversionCard } from './ConversionCard';
 import { DetailsCard } from './DetailsCard';

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { FREE_LIMITS } from '@/core/plans/plan';
 import { usePlan } from '@/lib/session/hooks';
@@ -13,20 +12,6 @@ export function QuotaNotice() {
   const remainingCount = FREE_LIMITS.expenses - usedCount;
   if (pro || remainingCount <= 0 || remainingCount > QUOTA_WARNING_THRESHOLD) return null;
   return <Notice tone="warn" text={t('expenseForm.quotaLeft', { count: remainingCount })} />;
-}
-
-export function ConflictNotice({ onRestore }: { onRestore(): void }) {
-  const { t } = useTranslation();
-  return (
-    <Notice
-      tone="bad"
-      icon="sync-outline"
-      title={t('refusals.conflict')}
-      text={t('expenseForm.conflict.body')}
-    >
-      <Button small variant="outline" label={t('expenseForm.conflict.restore')} onPress={onRestore} />
-    </Notice>
-  );
 }
 
 export function DeletedNotice() {

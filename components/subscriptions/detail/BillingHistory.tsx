@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { PendingPill } from '@/components/common/PendingPill';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
+import { PagedCard } from '@/components/ui/PagedCard';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { SkeletonRows } from '@/components/ui/Skeleton';
@@ -14,7 +15,6 @@ import type { Ledger } from '@/lib/sync/ledger';
 import type { SubscriptionProps } from '../createSubscriptionRoute';
 import { describeShare } from '../labels';
 import { openExpense } from '../navigation';
-import { PagedCard } from '../PagedCard';
 
 /** Lists the billed and skipped cycles, newest first. A billed cycle opens its expense. */
 export function BillingHistory({ ledger, subscription: { id, skippedDays } }: SubscriptionProps) {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { IconTile } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
+import { PagedCard } from '@/components/ui/PagedCard';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { useFormat } from '@/components/ui/useFormat';
@@ -9,7 +10,6 @@ import { getCycleShare } from '@/core/subscriptions/costs';
 import { getAnnouncedPriceChange, getYearlyDifference } from '@/core/subscriptions/prices';
 import type { SubscriptionProps } from '../createSubscriptionRoute';
 import { describePriceChange } from '../labels';
-import { PagedCard } from '../PagedCard';
 
 /** Announces an upcoming or recent price change, with the reader's new share if they take part. */
 export function PriceNotice({ ledger: { group, me }, subscription }: SubscriptionProps) {

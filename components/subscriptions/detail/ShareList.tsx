@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { usePeople } from '@/components/common/usePeople';
 import { Avatar } from '@/components/ui/Avatar';
+import { PagedCard } from '@/components/ui/PagedCard';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { useFormat } from '@/components/ui/useFormat';
@@ -9,7 +10,6 @@ import { isExternal } from '@/core/people/roster';
 import { shareOf } from '@/core/split/shares';
 import { getCycleShares, getYearlyCost } from '@/core/subscriptions/costs';
 import type { SubscriptionProps } from '../createSubscriptionRoute';
-import { PagedCard } from '../PagedCard';
 
 /** Lists the payer, then each participant's share of one cycle. */
 export function ShareList({ ledger, subscription }: SubscriptionProps) {

@@ -1,9 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
+import { ConflictNotice } from '@/components/common/ConflictNotice';
 import { useLeaveGuard } from '@/components/common/useLeaveGuard';
 import { useOutcome } from '@/components/common/useOutcome';
-import { ConflictNotice } from '@/components/expenses/form/notices';
 import { AmountInput } from '@/components/ui/AmountInput';
 import { Button } from '@/components/ui/Button';
 import { Hero } from '@/components/ui/Hero';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ServiceTile } from '@/components/common/ServiceTile';
 import { Field } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
-import { ServiceTile } from '../ServiceTile';
 import { ServiceCatalogue } from './ServiceCatalogue';
 
 interface Props {

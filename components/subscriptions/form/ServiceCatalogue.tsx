@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { ServiceTile } from '@/components/common/ServiceTile';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
 import { groupBy } from '@/core/collections';
 import { SERVICES } from '@/core/subscriptions/catalogue';
-import { ServiceTile } from '../ServiceTile';
 
 const SERVICES_BY_CATEGORY = [...groupBy(SERVICES, ({ category }) => category)];
 

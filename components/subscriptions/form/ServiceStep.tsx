@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ServiceTile } from '@/components/common/ServiceTile';
 import { Card } from '@/components/ui/Card';
 import { SearchField } from '@/components/ui/Field';
 import { Hero } from '@/components/ui/Hero';
@@ -7,7 +8,6 @@ import { IconTile } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Body, Screen } from '@/components/ui/Screen';
 import { searchServices } from '@/core/subscriptions/catalogue';
-import { ServiceTile } from '../ServiceTile';
 import { ServiceCatalogue } from './ServiceCatalogue';
 
 /** The first step of adding a subscription. `onSelect` receives a catalogue name, the typed text, or ''. */

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { usePeople } from '@/components/common/usePeople';
 import { Avatar } from '@/components/ui/Avatar';
+import { PagedCard } from '@/components/ui/PagedCard';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { useFormat } from '@/components/ui/useFormat';
 import { getParticipantCosts } from '@/core/subscriptions/costs';
 import type { Ledger } from '@/lib/sync/ledger';
-import { PagedCard } from '../PagedCard';
 
 /** Renders each person's monthly cost over the group's active subscriptions. */
 export function ParticipantCosts({ ledger }: { ledger: Ledger }) {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PendingPill } from '@/components/common/PendingPill';
+import { ServiceTile } from '@/components/common/ServiceTile';
 import { usePeople } from '@/components/common/usePeople';
 import { AvatarStack } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
@@ -17,7 +18,6 @@ import { getCycleProgress } from '@/core/subscriptions/state';
 import type { Ledger } from '@/lib/sync/ledger';
 import { describePayer, describePriceChange, describeStatus } from '../labels';
 import { openSubscription } from '../navigation';
-import { ServiceTile } from '../ServiceTile';
 
 export function SubscriptionCard({ ledger, subscription }: { ledger: Ledger; subscription: Subscription }) {
   const { t } = useTranslation();

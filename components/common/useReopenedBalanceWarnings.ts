@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { usePeople } from '@/components/common/usePeople';
 import { useFormat } from '@/components/ui/useFormat';
 import { findReopenedBalances, type EntryChange } from '@/core/expenses/reopenedBalances';
 import type { Ledger } from '@/lib/sync/ledger';
+import { usePeople } from './usePeople';
 
 /** Returns a function that gives one sentence for each removed person whom a change gives a balance. */
 export function useReopenedBalanceWarnings(ledger: Ledger) {

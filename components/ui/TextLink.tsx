@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { Text } from '@/components/ui/Text';
-import { Touch } from '@/components/ui/Touch';
+import { Text } from './Text';
+import { Touch } from './Touch';
 
 interface Props {
   label: string;

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
+import { Button } from './Button';
+import { Card } from './Card';
 
 const INITIAL_ROW_COUNT = 6;
 const PAGE_SIZE = 30;
@@ -26,7 +26,7 @@ export function PagedCard<T>({ items, renderItem }: Props<T>) {
         <Button
           small
           variant="plain"
-          label={t('subscriptions.showMore', { rowCount: nextPageSize })}
+          label={t('common.showMore', { rowCount: nextPageSize })}
           onPress={() => setRowLimit(rowLimit + PAGE_SIZE)}
         />
       )}

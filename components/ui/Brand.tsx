@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
-import { usePalette } from '@/components/ui/palette';
+import { usePalette } from './palette';
 
 /** Fills its parent with the purple gradient. */
 export function BrandGradient() {

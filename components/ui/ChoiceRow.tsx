@@ -1,5 +1,5 @@
-import { Row, type RowProps } from '@/components/ui/Row';
-import { Tick } from '@/components/ui/Toggle';
+import { Row, type RowProps } from './Row';
+import { Tick } from './Toggle';
 
 /** A radio button by default, or a checkbox with `role="checkbox"`. */
 export function ChoiceRow({ isChecked, ...rowProps }: RowProps & { isChecked: boolean }) {
