@@ -5,8 +5,9 @@ import { createCard } from '@/dev/demo/cards';
 import { SubscriptionScenario } from '@/dev/scenario/subscriptions';
 import { openRuntime } from '@/lib/app/runtime';
 import { TEXTS } from '@/locales';
+import { openMemorySession } from '@/test/support/memorySession';
 import { createMemoryWorld } from '@/test/support/memoryWorld';
-import { createRuntime, openMemorySession } from './runtime';
+import { createRuntime, services } from './runtime';
 
 jest.mock('@/lib/app/runtime', () => ({ openRuntime: jest.fn() }));
 
@@ -35,7 +36,7 @@ beforeAll(async () => {
     from: group.idOf(ada),
     to: group.idOf('Ben'),
   };
-  session = await openMemorySession(world.database, ada);
+  session = await openMemorySession(world, ada, { services });
 });
 afterAll(() => session.close());
 afterEach(() => jest.restoreAllMocks());

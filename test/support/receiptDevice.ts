@@ -7,7 +7,7 @@ const invertBytes = async (bytes: Uint8Array) => Uint8Array.from(bytes, (byte) =
 const CIPHER = { seal: invertBytes, open: invertBytes };
 
 /** Creates both sides of an in-memory media store for `uploaderId`. The client's methods are Jest mocks. */
-function createMemoryMedia(uploaderId: string, getTime: () => number) {
+export function createMemoryMedia(uploaderId: string, getTime: () => number) {
   const storedFiles = new Map();
   let uploadCount = 0;
   const deleteFile = async (key) => void storedFiles.delete(key);
