@@ -90,7 +90,6 @@ export function ActivityScreen() {
         keyExtractor={({ key }) => key}
         getItemType={({ type }) => type}
         renderItem={({ item }) => <FeedListItem item={item} />}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={topic === null ? <AwaitingSuggestions ledgers={ledgers} /> : null}
         ListEmptyComponent={<EmptyFeed isLoading={isLoading} isFiltered={topic !== null} />}
         ListFooterComponent={

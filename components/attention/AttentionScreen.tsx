@@ -28,7 +28,6 @@ export function AttentionScreen() {
         data={parkedItems}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <ParkedItemCard item={item} />}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
           <EmptyState
             icon="checkmark-circle-outline"

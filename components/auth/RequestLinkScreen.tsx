@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FormError } from '@/components/ui/FormError';
 import { PromptLink } from '@/components/ui/TextLink';
 import { useRuntime } from '@/lib/app/hooks';
 import { sendPasswordResetLink, sendSignInLink } from '@/lib/auth/emails';
 import { useAuthFlow } from './AuthNavigator';
 import { AuthScreen } from './AuthScreen';
-import { EmailField, FormError } from './fields';
+import { EmailField } from './fields';
 import { useCloseScreen } from './navigation';
 import { PrivacyLink } from './PrivacyLink';
 import { SentEmail } from './SentEmail';

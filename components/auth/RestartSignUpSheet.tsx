@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { FormError } from '@/components/ui/FormError';
 import { useRuntime } from '@/lib/app/hooks';
 import { reauthenticateWithPassword } from '@/lib/auth/reauthenticate';
 import { deleteUnverifiedUser, getSignUpName } from '@/lib/auth/signUp';
 import { useAuthFlow } from './AuthNavigator';
-import { FormError, PasswordField } from './fields';
+import { PasswordField } from './fields';
 import { useAuthForm } from './useAuthForm';
 
 /** Deletes the unverified user and reopens sign-up. Asks for the password if Firebase requires a recent sign-in. */

@@ -1,5 +1,5 @@
 import { Button, type ButtonProps } from '@/components/ui/Button';
-import { FormError } from './fields';
+import { FormError } from '@/components/ui/FormError';
 
 interface Props extends ButtonProps {
   form: { isPending: boolean; formError: string | undefined };

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, AppState, View } from 'react-native';
+import { FormError } from '@/components/ui/FormError';
 import { Notice } from '@/components/ui/Notice';
 import { usePalette } from '@/components/ui/palette';
 import { Text } from '@/components/ui/Text';
@@ -9,7 +10,6 @@ import { useIdentity, usePreference, useRuntime } from '@/lib/app/hooks';
 import { sendVerificationEmail } from '@/lib/auth/emails';
 import { checkVerification, signOutUnverifiedUser } from '@/lib/auth/signUp';
 import { AuthScreen } from './AuthScreen';
-import { FormError } from './fields';
 import { InviteNotice } from './InviteNotice';
 import { RestartSignUpSheet } from './RestartSignUpSheet';
 import { SentEmail } from './SentEmail';

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Field, type FieldProps } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { Notice } from '@/components/ui/Notice';
 import { LIMITS } from '@/core/limits';
 import { MAX_EMAIL_LENGTH, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '@/lib/auth/validation';
 
@@ -83,9 +82,4 @@ export function NewPasswordField(props: Props) {
       {...props}
     />
   );
-}
-
-/** An error that belongs to no field. */
-export function FormError({ message }: { message: string | undefined }) {
-  return message ? <Notice tone="bad" icon="alert-circle-outline" text={message} /> : null;
 }

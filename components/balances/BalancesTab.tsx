@@ -63,7 +63,6 @@ export function BalancesTab({ ledger }: { ledger: Ledger }) {
         keyExtractor={({ key }) => key}
         getItemType={({ type }) => type}
         renderItem={renderItem}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           isSettled(group) && hasHistory(group) ? <AllSettledCard shouldCelebrate={hasShownDebts} /> : null
         }

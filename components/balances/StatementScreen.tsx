@@ -73,7 +73,6 @@ function StatementList({ ledger, person }: Props) {
       {...useScrollProps()}
       data={statement.lines}
       keyExtractor={({ entry }) => entry.id}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <StatementHeader ledger={ledger} participantId={person.id} statement={statement} />
       }

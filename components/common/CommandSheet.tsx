@@ -1,7 +1,7 @@
 import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { Notice } from '@/components/ui/Notice';
+import { FormError } from '@/components/ui/FormError';
 import { useToast } from '@/components/ui/Toast';
 import type { Refusal } from '@/core/refusal';
 import type { Result } from '@/core/result';
@@ -31,7 +31,7 @@ export function CommandSheet({ onSubmit, onSuccess, successText, children, ...sh
   return (
     <ConfirmSheet {...sheetProps} onConfirm={handleConfirm}>
       {children}
-      {refusal && <Notice tone="bad" icon="alert-circle-outline" text={t(`refusals.${refusal.code}`)} />}
+      <FormError message={refusal && t(`refusals.${refusal.code}`)} />
     </ConfirmSheet>
   );
 }

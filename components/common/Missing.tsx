@@ -1,18 +1,17 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Hero } from '@/components/ui/Hero';
 import { Body, Screen } from '@/components/ui/Screen';
 import { SkeletonRows } from '@/components/ui/Skeleton';
-import { useOffline, useSession } from '@/lib/session/hooks';
+import { useHasGroupList, useOffline } from '@/lib/session/hooks';
 
 /** The not-found screen. It renders a skeleton while `loading` is true or the first sync is in progress. */
 export function Missing({ loading }: { loading?: boolean }) {
-  const hasSynced = useStore(useSession().ledgers.store, (state) => state.heard);
+  const hasGroupList = useHasGroupList();
   const isOffline = useOffline();
-  return <NotFoundScreen loading={loading || (!hasSynced && !isOffline)} />;
+  return <NotFoundScreen loading={loading || (!hasGroupList && !isOffline)} />;
 }
 
 /** The same screen for an unknown route. It does not require a session. */

@@ -58,9 +58,6 @@ export function EntryList({ ledger, entries, emptyState, hasFloatingButton, scro
       renderItem={renderItem}
       keyExtractor={getItemKey}
       getItemType={getItemType}
-      // Anchoring would keep a new first row scrolled out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
       ListEmptyComponent={ledger.complete ? emptyState : null}
       ListFooterComponent={ledger.complete ? null : LoadingFooter}
       {...scrollProps}

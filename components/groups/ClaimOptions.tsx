@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Avatar, type Portrayed } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { IconTile } from '@/components/ui/Icon';
-import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { Tick } from '@/components/ui/Toggle';
 import type { PreviewPerson } from '@/core/groups/invites';
 
 export const toAvatarPerson = ({ id, name, isExternal }: PreviewPerson): Portrayed => ({
@@ -37,12 +36,10 @@ export function ClaimOptions({ externals, creatorName, selectedId, onSelect }: P
     <Section title={t('groups.join.claimTitle')}>
       <Card divided role="radiogroup">
         {options.map(({ id, ...rowProps }) => (
-          <Row
+          <ChoiceRow
             key={String(id)}
             {...rowProps}
-            role="radio"
-            aria-checked={id === selectedId}
-            trailing={<Tick checked={id === selectedId} />}
+            isChecked={id === selectedId}
             onPress={() => onSelect(id)}
           />
         ))}

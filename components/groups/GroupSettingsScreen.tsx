@@ -25,7 +25,6 @@ export function GroupSettingsScreen({ ledger }: { ledger: Ledger }) {
         {...scrollProps}
         data={people}
         keyExtractor={({ id }) => id}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={<SettingsHeader ledger={ledger} />}
         ListFooterComponent={<SettingsFooter ledger={ledger} />}
         renderItem={({ item, index }) => (

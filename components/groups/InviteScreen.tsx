@@ -1,22 +1,20 @@
-import { setStringAsync } from 'expo-clipboard';
 import { createURL } from 'expo-linking';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import { CommandSheet } from '@/components/common/CommandSheet';
 import { GroupTile } from '@/components/common/GroupTile';
+import { useCopyText } from '@/components/common/useCopyText';
 import { useShareText } from '@/components/common/useShareText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Hero } from '@/components/ui/Hero';
 import { IconTile } from '@/components/ui/Icon';
-import { usePalette } from '@/components/ui/palette';
+import { QrCard } from '@/components/ui/QrCard';
 import { Row } from '@/components/ui/Row';
 import { Body, Footer, Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useToast } from '@/components/ui/Toast';
 import { formatInviteCode } from '@/core/groups/inviteCode';
 import { isCreator } from '@/core/groups/roles';
 import type { Group } from '@/core/model/group';
@@ -98,14 +96,8 @@ export function InviteScreen({ ledger: { group, me } }: { ledger: Ledger }) {
 
 function InviteCard({ group }: { group: Group }) {
   const { t } = useTranslation();
-  const palette = usePalette();
-  const showToast = useToast();
+  const copyText = useCopyText();
   const link = buildInviteLink(group);
-
-  async function copyText(text: string) {
-    await setStringAsync(text);
-    showToast({ text: t('common.copied') });
-  }
 
   return (
     <Card className="items-center gap-3 p-4">
@@ -115,14 +107,7 @@ function InviteCard({ group }: { group: Group }) {
           {group.name}
         </Text>
       </View>
-      <View
-        accessible
-        role="img"
-        aria-label={t('groups.invite.qr')}
-        className="rounded-card border border-line bg-white p-6"
-      >
-        <QRCode value={link} size={168} color={palette.black} backgroundColor={palette.white} />
-      </View>
+      <QrCard value={link} label={t('groups.invite.qr')} size={168} quietZone={24} />
       <View className="items-center">
         <Text selectable testID="invite-code" variant="display" maxFontSizeMultiplier={1.2}>
           {formatInviteCode(group.inviteCode)}

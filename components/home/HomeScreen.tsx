@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 import { ActivityBell } from '@/components/activity/ActivityBell';
 import { NotificationPrimer } from '@/components/notifications/NotificationPrimer';
 import { ClaimPrompt } from '@/components/people/ClaimPrompt';
@@ -13,7 +12,7 @@ import { Hero } from '@/components/ui/Hero';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { SkeletonRows } from '@/components/ui/Skeleton';
-import { useLedgers, useOffline, useSession, useUser } from '@/lib/session/hooks';
+import { useHasGroupList, useLedgers, useOffline, useSession, useUser } from '@/lib/session/hooks';
 import { AccessNotices } from './AccessNotices';
 import { DebtsCard } from './DebtsCard';
 import { GroupRow } from './GroupRow';
@@ -35,7 +34,7 @@ export function HomeScreen() {
   const ledgers = useLedgers();
   const insets = useSafeAreaInsets();
   const isOffline = useOffline();
-  const isSynced = useStore(session.ledgers.store, (state) => state.heard);
+  const hasGroupList = useHasGroupList();
   const [isScrolled, setIsScrolled] = useState(false);
   const hasGroups = ledgers.length > 0;
   const [firstName] = user.displayName.split(' ');
@@ -76,7 +75,7 @@ export function HomeScreen() {
               <WeekStrip />
             </>
           )}
-          {!hasGroups && (isSynced || isOffline ? <NoGroups /> : <SkeletonRows />)}
+          {!hasGroups && (hasGroupList || isOffline ? <NoGroups /> : <SkeletonRows />)}
         </View>
       </ScrollView>
       {/* Keeps the light status bar legible once the header has scrolled away. */}

@@ -1,5 +1,5 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
+import { useCopyText } from '@/components/common/useCopyText';
 import { Card } from '@/components/ui/Card';
 import { Hero } from '@/components/ui/Hero';
 import { IconTile } from '@/components/ui/Icon';
@@ -7,7 +7,6 @@ import { Row } from '@/components/ui/Row';
 import { Body, Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { useToast } from '@/components/ui/Toast';
 import { useFormat } from '@/components/ui/useFormat';
 import { useServices } from '@/lib/app/hooks';
 import { TopicRow } from './TopicRow';
@@ -90,15 +89,14 @@ export function PrivacyNoticeScreen() {
 function OperatorSection() {
   const { t } = useTranslation();
   const { operator, openUrl } = useServices();
-  const showToast = useToast();
+  const copyText = useCopyText();
 
   async function handleEmailPress() {
     try {
       await openUrl(`mailto:${operator.email}`);
     } catch {
       // `openUrl` rejects on a phone without a mail app.
-      await setStringAsync(operator.email);
-      showToast({ text: t('common.copied') });
+      await copyText(operator.email);
     }
   }
 

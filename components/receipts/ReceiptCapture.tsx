@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormError } from '@/components/ui/FormError';
 import { Hero, HeroBannerContext } from '@/components/ui/Hero';
 import { IconButton } from '@/components/ui/IconButton';
-import { Notice } from '@/components/ui/Notice';
 import { CameraStep } from './CameraStep';
 import { ReviewStep } from './ReviewStep';
 import { usePhotoDraft, type AttachHandler } from './usePhotoDraft';
@@ -24,7 +24,7 @@ export function ReceiptCapture({ onAttach, onClose }: { onAttach: AttachHandler;
         />
       </HeroBannerContext>
       <View className="flex-1 gap-3.5 px-3.5 pt-3" style={{ paddingBottom: Math.max(bottom, 14) }}>
-        {!!draft.errorText && <Notice tone="bad" icon="alert-circle-outline" text={draft.errorText} />}
+        <FormError message={draft.errorText} />
         {draft.photo ? <ReviewStep draft={draft} photo={draft.photo} /> : <CameraStep draft={draft} />}
       </View>
     </View>

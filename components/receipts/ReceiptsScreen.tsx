@@ -91,7 +91,6 @@ export function ReceiptsScreen({ ledger }: { ledger: Ledger }) {
           renderItem={renderRow}
           keyExtractor={({ id }) => id}
           getItemType={({ type }) => type}
-          maintainVisibleContentPosition={{ disabled: true }}
           ListFooterComponent={complete ? null : SkeletonTiles}
           {...scrollProps}
         />

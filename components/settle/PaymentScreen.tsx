@@ -20,6 +20,7 @@ import { useToast } from '@/components/ui/Toast';
 import { useFormat } from '@/components/ui/useFormat';
 import type { Settlement } from '@/core/model/settlement';
 import { ownerOf } from '@/core/people/roster';
+import { findOwnSuggestion } from '@/core/suggestions/review';
 import { useSession } from '@/lib/session/hooks';
 import type { Ledger } from '@/lib/sync/ledger';
 import { describeMethod } from './describeMethod';
@@ -53,9 +54,7 @@ export function PaymentScreen({ ledger }: { ledger: Ledger }) {
   const amount = format.money(settlement.amountMinor, group.currency);
   const owner = ownerOf(group, settlement);
   const warnings = getWarnings({ before: settlement });
-  const hasOwnSuggestion = ledger.suggestions.some(
-    ({ proposal, createdBy }) => proposal.targetId === settlementId && createdBy === me.id,
-  );
+  const hasOwnSuggestion = findOwnSuggestion(ledger, settlementId) !== undefined;
 
   return (
     <Screen>

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
-import { FormError } from '@/components/auth/fields';
 import { useLeaveGuard } from '@/components/common/useLeaveGuard';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
+import { FormError } from '@/components/ui/FormError';
 import { Hero } from '@/components/ui/Hero';
 import { Body, Footer, Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';

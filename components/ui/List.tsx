@@ -2,6 +2,9 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import type { Ref } from 'react';
 import { View, type LayoutChangeEvent, type ViewProps } from 'react-native';
 
+/** FlashList's default anchoring would keep a new first row scrolled out of view. */
+const NO_SCROLL_ANCHORING = { disabled: true };
+
 interface CellProps extends ViewProps {
   index: number;
   ref?: Ref<View>;
@@ -24,5 +27,11 @@ function ListCell({ index: _index, onLayout, ...viewProps }: CellProps) {
 
 /** The app's virtualized list. Use it instead of `FlashList`. */
 export function List<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
-  return <FlashList CellRendererComponent={ListCell} {...props} />;
+  return (
+    <FlashList
+      CellRendererComponent={ListCell}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      {...props}
+    />
+  );
 }

@@ -70,7 +70,6 @@ export function OptionSheet<T extends string>({ title, options, selected, onSele
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => renderOption(item)}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
           <Text ink="muted" className="p-6 text-center">
             {t('common.noMatches')}

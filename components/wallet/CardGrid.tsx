@@ -58,8 +58,6 @@ export function CardGrid({ sections, emptyState, hasFloatingButton }: Props) {
       getItemType={({ type }) => type}
       renderItem={renderRow}
       ListEmptyComponent={emptyState}
-      keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
       {...useScrollProps({ floatingButton: hasFloatingButton })}
     />
   );

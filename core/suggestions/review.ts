@@ -47,3 +47,10 @@ export function getProposedChange({
 /** Whether `participantId` has yet to accept or decline the suggestion. */
 export const isAwaitingAnswer = (review: SuggestionReview, participantId: string): boolean =>
   review.ownerId === participantId && review.suggestion.status === 'open';
+
+/** Returns the suggestion that `me` sent for `targetId`, or undefined if there is none. */
+export const findOwnSuggestion = (
+  { suggestions, me }: { suggestions: readonly Suggestion[]; me: { id: string } },
+  targetId: string,
+): Suggestion | undefined =>
+  suggestions.find(({ createdBy, proposal }) => createdBy === me.id && proposal.targetId === targetId);

@@ -18,6 +18,9 @@ export const useUser = (): User => signedIn(use(UserContext));
 
 export const useLedgers = () => useStore(useSession().ledgers.store, ({ all }) => all);
 
+/** Whether the server has delivered the account's list of groups. */
+export const useHasGroupList = () => useStore(useSession().ledgers.store, (state) => state.heard);
+
 export const useLedger = (groupId: string | undefined) =>
   useStore(useSession().ledgers.store, ({ all }) => all.find(({ group }) => group.id === groupId));
 

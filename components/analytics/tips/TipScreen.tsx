@@ -99,7 +99,6 @@ function TipEntries({ tip, scope }: { tip: Tip; scope: LedgerScope }) {
       data={entries}
       keyExtractor={getEntryId}
       ListHeaderComponent={header}
-      maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item, index }) => (
         <CardSlice first={index === 0} last={index === entries.length - 1}>
           {'expense' in item ? <SpendingRow scope={scope} item={item} /> : <SubscriptionRow {...item} />}

@@ -2,19 +2,15 @@ import { useState } from 'react';
 import { getChangedValues, loadQueuedValues, loadValues, type FormValues } from '@/core/expenses/form/values';
 import type { Expense, ExpenseFields } from '@/core/model/expense';
 import { ownerOf } from '@/core/people/roster';
+import { findOwnSuggestion } from '@/core/suggestions/review';
 import { getParkedFields, type ParkedExpense } from '@/lib/expenses/parkedExpense';
 import type { Ledger } from '@/lib/sync/ledger';
 import { useExpenseForm } from './useExpenseForm';
 
 /** Returns the edit that the reader has already suggested for this version of `expense`, which a new one replaces. */
-function findSuggestedFields(
-  { group, suggestions, me }: Ledger,
-  expense: Expense,
-): ExpenseFields | undefined {
-  if (ownerOf(group, expense)?.id === me.id) return undefined;
-  const proposal = suggestions.find(
-    (suggestion) => suggestion.createdBy === me.id && suggestion.proposal.targetId === expense.id,
-  )?.proposal;
+function findSuggestedFields(ledger: Ledger, expense: Expense): ExpenseFields | undefined {
+  if (ownerOf(ledger.group, expense)?.id === ledger.me.id) return undefined;
+  const proposal = findOwnSuggestion(ledger, expense.id)?.proposal;
   return proposal?.kind === 'editExpense' && proposal.baseUpdatedAt === expense.updatedAt
     ? proposal.fields
     : undefined;

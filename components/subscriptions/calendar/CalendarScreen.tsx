@@ -115,7 +115,6 @@ export function CalendarScreen() {
         {...scrollProps}
         data={listedBills}
         keyExtractor={({ expenseId }) => expenseId}
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item, index }) => (
           <CardSlice first={index === 0} last={index === listedBills.length - 1}>
             <BillRow bill={item} />

@@ -10,6 +10,7 @@ import type { GroupCommand } from '@/core/ledger/commands';
 import { ownerOf } from '@/core/people/roster';
 import { hasBillablePeople } from '@/core/subscriptions/billing';
 import { advanceBilling, getStatus } from '@/core/subscriptions/state';
+import { findOwnSuggestion } from '@/core/suggestions/review';
 import { useSession } from '@/lib/session/hooks';
 import type { SubscriptionProps } from '../createSubscriptionRoute';
 import { useBillingDay } from '../useBillingDay';
@@ -45,9 +46,7 @@ export function useSubscriptionActions({ ledger, subscription }: SubscriptionPro
   function listAvailableActions(): ActionName[] {
     const status = getStatus(billedState, today);
     if (!isOwner) {
-      const hasRequest = ledger.suggestions.some(
-        ({ proposal, createdBy }) => proposal.targetId === subscriptionId && createdBy === me.id,
-      );
+      const hasRequest = findOwnSuggestion(ledger, subscriptionId) !== undefined;
       return status !== 'ended' && subscription.participantIds.includes(me.id) && !hasRequest
         ? ['leave']
         : [];

@@ -1,18 +1,17 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Body } from '@/components/ui/Screen';
 import { SkeletonRows } from '@/components/ui/Skeleton';
-import { useOffline, useSession } from '@/lib/session/hooks';
+import { useHasGroupList, useOffline } from '@/lib/session/hooks';
 import type { Ledger } from '@/lib/sync/ledger';
 
 /** Renders the loading or empty state for `ledgers` that list no subscription. */
 export function NoSubscriptions({ ledgers, onAdd }: { ledgers: readonly Ledger[]; onAdd(): void }) {
   const { t } = useTranslation();
   const isOffline = useOffline();
-  const hasGroupList = useStore(useSession().ledgers.store, ({ heard }) => heard);
+  const hasGroupList = useHasGroupList();
   const isLoading =
     ledgers.length === 0
       ? !hasGroupList

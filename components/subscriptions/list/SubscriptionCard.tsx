@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PendingPill } from '@/components/common/PendingPill';
+import { isQuestioned } from '@/components/common/QuestionedPill';
 import { ServiceTile } from '@/components/common/ServiceTile';
 import { usePeople } from '@/components/common/usePeople';
 import { AvatarStack } from '@/components/ui/Avatar';
@@ -26,7 +27,7 @@ export function SubscriptionCard({ ledger, subscription }: { ledger: Ledger; sub
   const { currency } = ledger.group;
   const { id, name, amountMinor, cycle, participantIds } = subscription;
   const priceChange = getAnnouncedPriceChange(subscription, format.today);
-  const hasLeaveRequest = ledger.suggestions.some(({ proposal }) => proposal.targetId === id);
+  const hasLeaveRequest = isQuestioned(ledger, id);
   const isEvenSplit = amountMinor % participantIds.length === 0;
 
   return (

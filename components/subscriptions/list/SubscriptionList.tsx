@@ -52,7 +52,6 @@ export function SubscriptionList({ ledgers, status, sectionTitle, header, footer
         {...scrollProps}
         data={items}
         keyExtractor={({ subscription }) => subscription.id}
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item: { ledger, subscription, isFirstInGroup }, index }) => (
           <View className="pb-2.5">
             {isFirstInGroup && (

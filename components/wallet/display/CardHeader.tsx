@@ -1,12 +1,11 @@
-import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCopyText } from '@/components/common/useCopyText';
 import { IconButton } from '@/components/ui/IconButton';
 import { goBack } from '@/components/ui/navigation';
 import { Text } from '@/components/ui/Text';
-import { useToast } from '@/components/ui/Toast';
 import { CARD_COLOUR_VALUES, type LoyaltyCard } from '@/core/wallet/card';
 import { useSession } from '@/lib/session/hooks';
 import { useSharingLabel } from '../useSharingLabel';
@@ -16,12 +15,8 @@ export function CardHeader({ card }: { card: LoyaltyCard }) {
   const { t } = useTranslation();
   const { userId } = useSession();
   const { top } = useSafeAreaInsets();
-  const showToast = useToast();
+  const copyText = useCopyText();
   const sharingLabel = useSharingLabel(card);
-
-  async function handleCopyPress() {
-    if (await setStringAsync(card.code)) showToast({ text: t('common.copied') });
-  }
 
   return (
     <View
@@ -39,7 +34,7 @@ export function CardHeader({ card }: { card: LoyaltyCard }) {
           </Text>
         )}
       </View>
-      <IconButton icon="copy-outline" label={t('wallet.display.copy')} onPress={handleCopyPress} />
+      <IconButton icon="copy-outline" label={t('wallet.display.copy')} onPress={() => copyText(card.code)} />
       {card.ownerId === userId && (
         <IconButton
           icon="create-outline"

@@ -1,5 +1,4 @@
 import type { BarcodeScanningResult, BarcodeSettings } from 'expo-camera';
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +6,8 @@ import { CameraSurface } from '@/components/camera/CameraSurface';
 import { useCameraAccess } from '@/components/camera/useCameraAccess';
 import { Viewfinder } from '@/components/camera/Viewfinder';
 import { Button } from '@/components/ui/Button';
+import { FormError } from '@/components/ui/FormError';
+import { playSuccessHaptic } from '@/components/ui/haptics';
 import { Hero } from '@/components/ui/Hero';
 import { Notice } from '@/components/ui/Notice';
 import { Footer, Screen } from '@/components/ui/Screen';
@@ -58,7 +59,7 @@ export function CardScanner({ onScan, onTypeCode, onPermissionDenied }: Props) {
     const result = normaliseScan(type, raw ?? data);
     if (!result.ok) return setScanError(result.error);
     hasScanned.current = true;
-    void notificationAsync(NotificationFeedbackType.Success);
+    playSuccessHaptic();
     onScan(result.value);
   }
 
@@ -78,13 +79,7 @@ export function CardScanner({ onScan, onTypeCode, onPermissionDenied }: Props) {
         )}
       </View>
       <Footer>
-        {scanError && (
-          <Notice
-            tone="bad"
-            icon="alert-circle-outline"
-            text={t(`wallet.scanner.${ERROR_KEYS[scanError]}`)}
-          />
-        )}
+        <FormError message={scanError && t(`wallet.scanner.${ERROR_KEYS[scanError]}`)} />
         {hasTimedOut && !scanError && <Notice icon="bulb-outline" text={t('wallet.scanner.timeout')} />}
         <Button
           variant={hasTimedOut || scanError ? 'primary' : 'outline'}

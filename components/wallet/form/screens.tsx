@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { Missing } from '@/components/common/Missing';
+import { useFirstDefined } from '@/components/common/useFirstDefined';
 import { useRefusedItem } from '@/components/common/useRefusedItem';
 import { pickCardFields, suggestColour, type CardFields } from '@/core/wallet/card';
 import { isCardCommand } from '@/core/wallet/commands';
@@ -46,9 +46,7 @@ export function EditCardScreen() {
   const refusedItem = useRefusedCard();
 
   // Retained once found, so that the form stays mounted if the card is deleted while it is open.
-  const currentCard = cards.find(({ id, ownerId }) => id === cardId && ownerId === userId);
-  const [card, setCard] = useState(currentCard);
-  if (!card && currentCard) setCard(currentCard);
+  const card = useFirstDefined(cards.find(({ id, ownerId }) => id === cardId && ownerId === userId));
 
   // A refused edit of a card that no longer exists can still be saved as a new card.
   if (!card) return refusedItem ? <NewCardScreen /> : <Missing loading={!isLoaded} />;
