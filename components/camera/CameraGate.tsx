@@ -23,7 +23,7 @@ export function CameraGate({ children, ...deniedProps }: Props) {
   return access === 'granted' ? children : <CameraDenied {...deniedProps} />;
 }
 
-export function CameraDenied({ deniedHint, alternative }: Omit<Props, 'children'>) {
+function CameraDenied({ deniedHint, alternative }: Omit<Props, 'children'>) {
   const { t } = useTranslation();
   const [hasSettingsError, setHasSettingsError] = useState(false);
   return (

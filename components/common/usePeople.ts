@@ -12,7 +12,7 @@ const UNKNOWN: Participant = {
   former: true,
 };
 
-export function namePeople(people: Participant[], myId: string, t: TFunction) {
+function namePeople(people: Participant[], myId: string, t: TFunction) {
   const get = (id: string) => personOf({ people }, id) ?? UNKNOWN;
   const isMe = (id: string) => get(id).id === myId;
   const name = (id: string) => (get(id).former ? t('common.formerMember') : get(id).name);

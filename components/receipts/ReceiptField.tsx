@@ -11,7 +11,6 @@ import { usePhoto } from './usePhoto';
 import { ViewerButton } from './ViewerButton';
 
 interface Props {
-  groupId: string;
   receiptKey: string | null;
   onChange(receiptKey: string | null): void;
 }

@@ -13,7 +13,7 @@ const EXPANDED_FRACTION = 0.36;
 const TOTAL_POSITION = 0.6;
 
 /** A scrollable strip of the receipt at full width, pinned above the expense form while it is filled in. */
-export function ReceiptPeek({ receiptKey }: { groupId: string; receiptKey: string }) {
+export function ReceiptPeek({ receiptKey }: { receiptKey: string }) {
   const { t } = useTranslation();
   const { uri } = usePhoto(receiptKey);
   const scrollRef = useRef<ScrollView>(null);

@@ -47,19 +47,18 @@ interface StepperProps {
   onChange(month: Month): void;
   /** Adds steps of a whole year. */
   years?: boolean;
-  onHero?: boolean;
 }
 
-export function MonthStepper({ month, onChange, years, onHero }: StepperProps) {
+export function MonthStepper({ month, onChange, years }: StepperProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const step = (count: number) =>
-    ({ variant: onHero ? 'heroPlain' : 'plain', onPress: () => onChange(addMonths(month, count)) }) as const;
+    ({ variant: 'plain', onPress: () => onChange(addMonths(month, count)) }) as const;
   return (
     <View className="flex-row items-center">
       {years && <IconButton icon="play-back-outline" label={t('common.previousYear')} {...step(-12)} />}
       <IconButton icon="chevron-back" label={t('common.previousMonth')} {...step(-1)} />
-      <Text aria-live="polite" variant="strong" ink={onHero ? 'white' : 'ink'} className="flex-1 text-center">
+      <Text aria-live="polite" variant="strong" className="flex-1 text-center">
         {format.month(month)}
       </Text>
       <IconButton icon="chevron-forward" label={t('common.nextMonth')} {...step(1)} />

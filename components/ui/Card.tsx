@@ -1,7 +1,7 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-export const Divider = () => <View className="h-px bg-line" />;
+const Divider = () => <View className="h-px bg-line" />;
 
 interface CardProps extends ViewProps {
   /** Draws a hairline between its children. */

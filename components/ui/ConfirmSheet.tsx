@@ -59,7 +59,7 @@ export function ConfirmSheet(props: Props) {
   );
 }
 
-export function Consequences({ stops, stays }: { stops: readonly string[]; stays: readonly string[] }) {
+function Consequences({ stops, stays }: { stops: readonly string[]; stays: readonly string[] }) {
   return (
     <View className="gap-2.5 rounded-button bg-inset p-3.5">
       {[...stops, ...stays].map((text, index) => (

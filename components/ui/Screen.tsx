@@ -31,19 +31,18 @@ export function useScrollProps({ floatingButton = false } = {}) {
 }
 
 interface BodyProps {
-  floatingButton?: boolean;
   ref?: Ref<ScrollView>;
   children: ReactNode;
 }
 
 /** The scrolling column of cards. Its minimum height keeps one field visible above the keyboard. */
-export function Body({ floatingButton, ref, children }: BodyProps) {
+export function Body({ ref, children }: BodyProps) {
   return (
     <FormScrollView
       ref={ref}
       className="min-h-16 flex-1"
       contentContainerClassName="grow gap-3"
-      {...useScrollProps({ floatingButton })}
+      {...useScrollProps()}
     >
       {children}
     </FormScrollView>

@@ -17,10 +17,9 @@ export function Tick({ checked }: { checked: boolean }) {
 interface Props extends Pick<RowProps, 'leading' | 'title' | 'subtitle'> {
   on: boolean;
   onChange(on: boolean): void;
-  disabled?: boolean;
 }
 
-export function ToggleRow({ on, onChange, disabled, ...row }: Props) {
+export function ToggleRow({ on, onChange, ...row }: Props) {
   const palette = usePalette();
   return (
     <Row
@@ -31,7 +30,6 @@ export function ToggleRow({ on, onChange, disabled, ...row }: Props) {
           accessibilityLabel={row.title}
           value={on}
           onValueChange={onChange}
-          disabled={disabled}
           hitSlop={12}
           trackColor={{ true: palette.fill, false: palette.muted }}
           thumbColor={palette.white}

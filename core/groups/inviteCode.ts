@@ -7,7 +7,7 @@ export const makeInviteCode = (randomBelow: (bound: number) => number): string =
     '',
   );
 
-export const normaliseInviteCode = (text: string): string => text.replace(/[\s-]/g, '').toUpperCase();
+const normaliseInviteCode = (text: string): string => text.replace(/[\s-]/g, '').toUpperCase();
 
 const CODE_PATTERN = new RegExp(`^[A-Z0-9]{${INVITE_CODE_LENGTH}}$`);
 const LINK_PATTERN = /\/invite\/([a-z0-9-]+)/i;

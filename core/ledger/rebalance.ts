@@ -5,7 +5,7 @@ import { isLive, type Entry } from '@/core/model/rows';
 import { netOf } from '@/core/people/roster';
 import type { RowChange } from './types';
 
-export const drawTransfers = (group: Pick<Group, 'people' | 'nets'>): Transfer[] =>
+const drawTransfers = (group: Pick<Group, 'people' | 'nets'>): Transfer[] =>
   suggestTransfers(group.people.map(({ id }) => ({ id, net: netOf(group, id) })));
 
 /** Books changed rows into the group's nets and its list of who owes whom. */

@@ -1,7 +1,6 @@
 import { foldText } from '@/core/text';
 
-export const SERVICE_CATEGORIES = ['video', 'music', 'gaming', 'software', 'lifestyle'] as const;
-export type ServiceCategory = (typeof SERVICE_CATEGORIES)[number];
+type ServiceCategory = 'video' | 'music' | 'gaming' | 'software' | 'lifestyle';
 
 export type ServiceGlyph =
   | 'tv'

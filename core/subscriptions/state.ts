@@ -12,8 +12,7 @@ import {
 export const SUBSCRIPTION_STATUSES = ['active', 'paused', 'ended'] as const;
 export type SubscriptionStatus = (typeof SUBSCRIPTION_STATUSES)[number];
 
-export const hasEnded = ({ endDate, nextDue }: BillingState): boolean =>
-  endDate !== null && nextDue > endDate;
+const hasEnded = ({ endDate, nextDue }: BillingState): boolean => endDate !== null && nextDue > endDate;
 
 export const isSameSchedule = (a: Schedule, b: Schedule): boolean =>
   a.startDate === b.startDate && a.cycle === b.cycle;

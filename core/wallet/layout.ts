@@ -13,7 +13,7 @@ export const JSBARCODE_FORMATS = {
 export const QR_ERROR_CORRECTION = 'M';
 
 /** Blank margin on each side of a symbol, in modules. A module is the narrowest bar, or one QR cell. */
-export const QUIET_ZONE_MODULES = { linear: 11, qr: 4 };
+const QUIET_ZONE_MODULES = { linear: 11, qr: 4 };
 /** In points; about 0.25 mm on a phone. A barcode whose modules would be narrower is rotated. */
 const MIN_UPRIGHT_MODULE_SIZE = 1.5;
 const MAX_LINEAR_MODULE_SIZE = 3.5;

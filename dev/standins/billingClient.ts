@@ -10,7 +10,7 @@ export const MONTHLY_PLAN: StorePlan = {
   priceMinor: 299,
   currency: 'EUR',
 };
-export const YEARLY_PLAN: StorePlan = {
+const YEARLY_PLAN: StorePlan = {
   id: 'pro.yearly',
   period: 'yearly',
   priceMinor: 2399,

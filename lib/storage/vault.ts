@@ -3,7 +3,7 @@ import { inTurn } from '@/lib/inTurn';
 import type { Cipher, KeyValueStorage } from './types';
 
 /** Leads every stored key. A release that changes what is stored raises it and migrates the older keys. */
-export const STORAGE_FORMAT = 1;
+const STORAGE_FORMAT = 1;
 
 /** Encrypted JSON under one owner's name. Writes land in the order in which they were asked for. */
 export interface Vault {

@@ -3,7 +3,7 @@ import type { RowKind, StoredRow } from '@/core/model/rows';
 import { DOCUMENT_ID, type Query } from '@/core/store/query';
 
 export const PAGE_SIZE = 500;
-export const FIRST_SCREEN_SIZE = 50;
+const FIRST_SCREEN_SIZE = 50;
 
 /** A place in a collection's changes: after a whole `seq`, or after one row of it. */
 export type Cursor = readonly [seq: number] | readonly [seq: number, id: string];

@@ -7,7 +7,7 @@ import { aimAtEmulators } from '@/dev/run/environment';
 
 /** Apart from those of `npm run dev`, so that tests never touch its data. */
 export const TEST_PORTS = portsAt(10_000);
-export const MEDIA_FOLDER = path.join(workFolder(TEST_PORTS), 'media');
+const MEDIA_FOLDER = path.join(workFolder(TEST_PORTS), 'media');
 
 /** Starts the test emulators unless they are running, and resolves to the way to stop what it started. */
 export async function ensureEmulators() {

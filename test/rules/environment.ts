@@ -4,7 +4,7 @@ import { doc, setDoc, setLogLevel } from 'firebase/firestore';
 import { newId } from '@/dev/scenario/person';
 
 /** `owner` and `member` belong to the seeded group. `unverified` is the owner's uid with an unverified e-mail. */
-export const ROLES = ['owner', 'member', 'outsider', 'unverified', 'signedOut'];
+const ROLES = ['owner', 'member', 'outsider', 'unverified', 'signedOut'];
 
 /** Loads firestore.rules into a new emulator project, and seeds it with `documents`, a map from path to data. */
 export function setUpRulesProject(documents) {

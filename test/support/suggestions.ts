@@ -6,7 +6,7 @@ import { newId } from '@/dev/scenario/person';
 export const buildProposal = (kind, row) => ({ kind, targetId: row.id, baseUpdatedAt: row.updatedAt });
 
 /** Returns the fields of `expense` with `patch` applied and the amount split equally among the same people. */
-export function patchExpenseFields(expense, patch) {
+function patchExpenseFields(expense, patch) {
   const participantIds = expense.shares.map((share) => share.participantId);
   const shares = equalShares(patch.amountMinor ?? expense.amountMinor, participantIds);
   return { ...fieldsOf(expense), shares, ...patch };

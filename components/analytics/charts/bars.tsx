@@ -15,7 +15,6 @@ interface BarProps {
   /** The value of a full-length bar. */
   maxValue: number;
   colour: Colour;
-  opacity?: number;
 }
 
 /** Animates towards `value / maxValue`, or towards 0 if `value` is not positive. */
@@ -29,7 +28,7 @@ function useAnimatedFraction(value: number, maxValue: number) {
   return fraction;
 }
 
-export function VerticalBar({ value, maxValue, colour, opacity }: BarProps) {
+export function VerticalBar({ value, maxValue, colour, opacity }: BarProps & { opacity: number }) {
   const palette = usePalette();
   const fraction = useAnimatedFraction(value, maxValue);
   const animatedProps = useAnimatedProps(() => {
@@ -49,7 +48,7 @@ export function VerticalBar({ value, maxValue, colour, opacity }: BarProps) {
   );
 }
 
-export function HorizontalBar({ value, maxValue, colour, opacity }: BarProps) {
+export function HorizontalBar({ value, maxValue, colour }: BarProps) {
   const palette = usePalette();
   const fraction = useAnimatedFraction(value, maxValue);
   const animatedProps = useAnimatedProps(() => ({ width: `${(100 * fraction.get()).toFixed(2)}%` }));
@@ -61,7 +60,6 @@ export function HorizontalBar({ value, maxValue, colour, opacity }: BarProps) {
         height={ROW_HEIGHT}
         rx={ROW_HEIGHT / 2}
         fill={palette[colour]}
-        fillOpacity={opacity}
       />
     </Svg>
   );

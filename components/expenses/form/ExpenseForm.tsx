@@ -106,9 +106,7 @@ export function ExpenseForm(props: Props) {
           onSelectCurrency={selectCurrency}
         />
       </Hero>
-      {isReceiptPinned && !!values.receiptKey && (
-        <ReceiptPeek groupId={group.id} receiptKey={values.receiptKey} />
-      )}
+      {isReceiptPinned && !!values.receiptKey && <ReceiptPeek receiptKey={values.receiptKey} />}
       <Body ref={bodyRef}>
         {props.notice}
         {values.conversion && (
@@ -121,7 +119,6 @@ export function ExpenseForm(props: Props) {
         />
         {canAttachReceipt && (
           <ReceiptField
-            groupId={group.id}
             receiptKey={values.receiptKey}
             onChange={(receiptKey) => patchValues({ receiptKey })}
           />

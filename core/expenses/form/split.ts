@@ -30,7 +30,7 @@ export interface ParsedSplit {
   errors: Map<string, PortionError>;
 }
 
-export const UNSELECTED_PORTION: PortionValues = { isSelected: false, unitsText: '1', amountText: '' };
+const UNSELECTED_PORTION: PortionValues = { isSelected: false, unitsText: '1', amountText: '' };
 
 export const getPortionValues = (split: SplitValues, participantId: string): PortionValues =>
   split.portions[participantId] ?? UNSELECTED_PORTION;
