@@ -9,10 +9,10 @@ export function ShowOlderButton({ scopes }: { scopes: readonly ActivityScope[] }
   const { t } = useTranslation();
   const { activity } = useSession();
   const isOffline = useOffline();
-  const reportOutcome = useOutcome();
+  const checkOutcome = useOutcome();
 
   async function handlePress() {
-    reportOutcome(isOffline ? fail({ code: 'offline' }) : await activity.loadOlder(scopes));
+    checkOutcome(isOffline ? fail({ code: 'offline' }) : await activity.loadOlderEntries(scopes));
   }
 
   return (

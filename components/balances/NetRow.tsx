@@ -11,7 +11,7 @@ import type { Participant } from '@/core/model/group';
 import { isExternal, netOf } from '@/core/people/roster';
 import type { Ledger } from '@/lib/sync/ledger';
 
-/** The longest formatted amount that leaves room for the bar on a 360 pt screen. */
+/** The longest formatted amount that leaves enough width for the bar on a 360 pt screen. */
 const MAX_AMOUNT_LENGTH_WITH_BAR = 11;
 
 interface Props {

@@ -41,15 +41,15 @@ function StatementHero({ ledger, person }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const people = usePeople(ledger);
-  const isMine = people.isMe(person.id);
+  const isOwnStatement = people.isMe(person.id);
   const net = netOf(ledger.group, person.id);
   const position = net > 0 ? 'credit' : net < 0 ? 'debt' : 'zero';
   return (
-    <Hero title={isMine ? t('balances.statement.titleMine') : people.name(person.id)}>
+    <Hero title={isOwnStatement ? t('balances.statement.titleMine') : people.name(person.id)}>
       <View className="flex-row items-center gap-3">
         <View accessible className="flex-1">
           <Text variant="caption" ink="hero-muted">
-            {t(`balances.statement.${isMine ? 'mine' : 'theirs'}.${position}`)}
+            {t(`balances.statement.${isOwnStatement ? 'mine' : 'theirs'}.${position}`)}
           </Text>
           <FittedAmount
             amount={format.money(Math.abs(net), ledger.group.currency)}

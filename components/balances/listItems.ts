@@ -30,8 +30,11 @@ export function buildBalancesItems(
   const people = group.people
     .filter((person) => person.active || netOf(group, person.id) !== 0)
     .sort((a, b) => netOf(group, b.id) - netOf(group, a.id));
-  const isMine = ({ from, to }: Transfer) => from === myId || to === myId;
-  const transfers = [...group.transfers.filter(isMine), ...group.transfers.filter((line) => !isMine(line))];
+  const isOwnTransfer = ({ from, to }: Transfer) => from === myId || to === myId;
+  const transfers = [
+    ...group.transfers.filter(isOwnTransfer),
+    ...group.transfers.filter((line) => !isOwnTransfer(line)),
+  ];
 
   const items: BalancesItem[] = [{ type: 'netsHeading', key: 'heading:nets' }];
   people.forEach((person, index) => {

@@ -26,7 +26,7 @@ const getItemKey = (item: TimelineItem) => (isMonthHeader(item) ? item.month : i
 const getItemType = (item: TimelineItem) => (isMonthHeader(item) ? 'header' : 'entry');
 const isCardBoundary = (neighbour: TimelineItem | undefined) => !neighbour || isMonthHeader(neighbour);
 
-/** A virtualised list of entries by month. Totals are hidden until the whole history has loaded. */
+/** A virtualised list of entries by month. Totals are hidden until the complete history has loaded. */
 export function EntryList({ ledger, entries, emptyState, hasFloatingButton, scrollResetKey }: Props) {
   const format = useFormat();
   const scrollProps = useScrollProps({ floatingButton: hasFloatingButton });

@@ -13,7 +13,7 @@ import { useRefusedCommand } from './useRefusedCommand';
 export function EditGroupScreen({ ledger: { group, me } }: { ledger: Ledger }) {
   const { t } = useTranslation();
   const { dispatch } = useSession();
-  const reportOutcome = useOutcome();
+  const checkOutcome = useOutcome();
   const refused = useRefusedCommand();
   const { name, icon, currency } = refused?.command.type === 'group.edit' ? refused.command.fields : group;
   const state = useGroupFields({ name, icon, currency }, isCurrencyFixed(group) ? group.currency : null);
@@ -27,7 +27,7 @@ export function EditGroupScreen({ ledger: { group, me } }: { ledger: Ledger }) {
       { type: 'group.edit', groupId: group.id, fields },
       { replaces: refused?.itemId },
     );
-    if (reportOutcome(result)) guard.leave();
+    if (checkOutcome(result)) guard.leave();
   }
 
   if (!isCreator(group, me)) return <CreatorOnlyScreen group={group} />;

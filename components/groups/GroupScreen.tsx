@@ -10,7 +10,7 @@ import { Segmented } from '@/components/ui/Segmented';
 import { GroupCards } from '@/components/wallet/GroupCards';
 import type { Ledger } from '@/lib/sync/ledger';
 import { GroupHeader } from './GroupHeader';
-import { InviteNudge } from './InviteNudge';
+import { InvitePrompt } from './InvitePrompt';
 
 const TABS = ['expenses', 'balances', 'subscriptions', 'cards'] as const;
 
@@ -30,7 +30,7 @@ export function GroupScreen({ ledger }: { ledger: Ledger }) {
           onChange={(tab) => router.setParams({ tab })}
         />
       </GroupHeader>
-      <InviteNudge ledger={ledger} />
+      <InvitePrompt ledger={ledger} />
       <ClaimPrompt ledger={ledger} className="mx-3.5 mt-3" />
       <View className="flex-1">
         {selectedTab === 'expenses' && <ExpenseList ledger={ledger} />}

@@ -27,7 +27,7 @@ const buildDefaultCommand = ({ newId, clock }: Session): CommandOf<'group.create
 export function NewGroupScreen() {
   const { t } = useTranslation();
   const session = useSession();
-  const reportOutcome = useOutcome();
+  const checkOutcome = useOutcome();
   const refused = useRefusedCommand();
   // A corrected command keeps its ids, because the commands queued after it refer to them.
   const [initialCommand] = useState(() =>
@@ -46,7 +46,7 @@ export function NewGroupScreen() {
       { ...initialCommand, fields, externals },
       { replaces: refused?.itemId },
     );
-    if (reportOutcome(result)) guard.leave(() => router.replace(`/groups/${groupId}`));
+    if (checkOutcome(result)) guard.leave(() => router.replace(`/groups/${groupId}`));
   }
 
   return (

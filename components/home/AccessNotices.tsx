@@ -10,7 +10,7 @@ import { useAccessNotices } from '@/lib/groups/useAccessNotices';
 export function AccessNotices() {
   const { t } = useTranslation();
   const format = useFormat();
-  const reportOutcome = useOutcome();
+  const checkOutcome = useOutcome();
   const { notices, queueDismissal } = useAccessNotices();
 
   return notices.map(({ id, reason, groupName, netMinor, currency }) => (
@@ -27,7 +27,7 @@ export function AccessNotices() {
         small
         variant="outline"
         label={t('home.notice.dismiss')}
-        onPress={() => queueDismissal(id).then(reportOutcome)}
+        onPress={() => queueDismissal(id).then(checkOutcome)}
       />
     </Notice>
   ));

@@ -19,7 +19,7 @@ function openInvite(group: ImportedGroup) {
 export function DoneStep({ groups }: { groups: readonly ImportedGroup[] }) {
   const { t } = useTranslation();
   const ledgers = useLedgers();
-  // The group's listener can lag behind the reply to the publication.
+  // The group's listener can update later than the reply to the publication.
   const isLoaded = ({ id }: ImportedGroup) => ledgers.some(({ group }) => group.id === id);
   const [firstGroup] = groups;
 

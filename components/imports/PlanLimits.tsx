@@ -22,12 +22,9 @@ export function PlanLimits({ form }: { form: ImportForm }) {
   const title = t('imports.plan.title');
 
   if (form.exceedsGroupLimit) {
-    const hasRoomForOneGroup = fitsFreePlan('groups', plan.groups);
+    const canAddOneGroup = fitsFreePlan('groups', plan.groups);
     return (
-      <Notice
-        title={title}
-        text={t(hasRoomForOneGroup ? 'imports.plan.currencies' : 'imports.plan.groups')}
-      />
+      <Notice title={title} text={t(canAddOneGroup ? 'imports.plan.currencies' : 'imports.plan.groups')} />
     );
   }
   if (!form.exceedsExpenseLimit) return null;

@@ -29,7 +29,7 @@ export function NotificationSettings() {
   const { notifications } = useSession();
   const { status } = useStore(notifications.store);
   const toggles = useUser().notifications;
-  const reportOutcome = useOutcome();
+  const checkOutcome = useOutcome();
 
   if (status === 'unavailable') {
     return (
@@ -62,7 +62,7 @@ export function NotificationSettings() {
             title={t(`push.kinds.${kind}.title`)}
             subtitle={t(`push.kinds.${kind}.hint`)}
             on={toggles[kind]}
-            onChange={(isEnabled) => void notifications.setKindEnabled(kind, isEnabled).then(reportOutcome)}
+            onChange={(isEnabled) => void notifications.setKindEnabled(kind, isEnabled).then(checkOutcome)}
           />
         ))}
       </Card>

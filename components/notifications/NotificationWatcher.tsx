@@ -12,7 +12,7 @@ export function NotificationWatcher() {
   const channelName = t('push.channel');
 
   useEffect(() => {
-    if (push) notifier.configure(channelName).catch(console.error);
+    if (push) notifier.configureDisplay(channelName).catch(console.error);
   }, [push, notifier, channelName]);
 
   useEffect(() => push && notifications.onTap((path) => router.push(path)), [push, notifications]);

@@ -26,7 +26,7 @@ interface PreviewProps {
   photo: Photo;
   /** Sets its size and corners. */
   className: string;
-  /** Spells out a load error, where there is room for it. */
+  /** Shows the text of a load error. For a preview that is large enough. */
   showsErrorText?: boolean;
 }
 

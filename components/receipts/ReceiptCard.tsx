@@ -30,7 +30,7 @@ export function ReceiptCard({ ledger, expense }: { ledger: Ledger; expense: Expe
   const { t } = useTranslation();
   const session = useSession();
   const showToast = useToast();
-  const reportOutcome = useOutcome();
+  const checkOutcome = useOutcome();
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const isOwner = ownerOf(ledger.group, expense)?.id === ledger.me.id;
 
@@ -45,7 +45,7 @@ export function ReceiptCard({ ledger, expense }: { ledger: Ledger; expense: Expe
 
   async function removeReceipt() {
     setIsConfirmingRemoval(false);
-    reportOutcome(await saveReceiptKey(null, 'removed'));
+    checkOutcome(await saveReceiptKey(null, 'removed'));
   }
 
   const { openCapture, captureModal } = useCaptureModal((localKey) =>

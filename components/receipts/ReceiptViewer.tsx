@@ -98,7 +98,7 @@ export function ReceiptViewer({ receipt, footer, onPage, onClose }: Props) {
   );
 }
 
-function Placeholder({ photo: { error, retry } }: { photo: Photo }) {
+function Placeholder({ photo: { error, retryLoad } }: { photo: Photo }) {
   const { t } = useTranslation();
   return (
     <View className="flex-1 items-center justify-center gap-3 px-8">
@@ -108,7 +108,9 @@ function Placeholder({ photo: { error, retry } }: { photo: Photo }) {
           <Text role="alert" ink="white" className="text-center">
             {t(`receipts.loadError.${error}`)}
           </Text>
-          {error === 'failed' && <Button small variant="hero" label={t('common.retry')} onPress={retry} />}
+          {error === 'failed' && (
+            <Button small variant="hero" label={t('common.retry')} onPress={retryLoad} />
+          )}
         </>
       ) : (
         <Spinner size="large" ink="white" />

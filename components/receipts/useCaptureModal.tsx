@@ -7,7 +7,7 @@ import { ReceiptCapture } from './ReceiptCapture';
 import type { AttachHandler } from './usePhotoDraft';
 import { useReceiptGate } from './useReceiptGate';
 
-/** The capture flow over the current screen, behind the Pro gate. Render `captureModal`. */
+/** The capture flow over the current screen, restricted to Pro. Render `captureModal`. */
 export function useCaptureModal(onAttach: AttachHandler) {
   const { t } = useTranslation();
   const checkGate = useReceiptGate();

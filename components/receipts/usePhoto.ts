@@ -8,7 +8,7 @@ export interface Photo {
   uri: string | undefined;
   /** Why there is no `uri`; undefined while it is loading. */
   error: 'offline' | 'failed' | undefined;
-  retry(): void;
+  retryLoad(): void;
 }
 
 /** Loads the photo of `receiptKey` as a data URI. A failed load is repeated when the connection returns. */
@@ -44,10 +44,10 @@ export function usePhoto(receiptKey: string, variant: PhotoVariant = 'full'): Ph
     return isOffline ? 'offline' : 'failed';
   }
 
-  function retry() {
+  function retryLoad() {
     setResult(undefined);
     setAttemptCount(attemptCount + 1);
   }
 
-  return { uri, error: getError(), retry };
+  return { uri, error: getError(), retryLoad };
 }

@@ -1,7 +1,7 @@
 import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { FITTED_ZOOM, panBy, zoomBy, type Zoom, type ZoomLayout } from '@/core/receipts/zoom';
+import { FITTED_ZOOM, applyPan, applyZoom, type Zoom, type ZoomLayout } from '@/core/receipts/zoom';
 
 const DOUBLE_TAP_FACTOR = 2.5;
 const SWIPE_DISTANCE = 80;
@@ -16,7 +16,7 @@ export function useZoomGestures(layout: ZoomLayout, onSwipe: (direction: SwipeDi
   const zoom = useSharedValue(FITTED_ZOOM);
   const isSwiping = useSharedValue(false);
 
-  function animateTo({ x, y, scale }: Zoom) {
+  function animateZoom({ x, y, scale }: Zoom) {
     'worklet';
     zoom.set(withTiming({ x, y, scale }, ANIMATION));
   }
@@ -24,7 +24,7 @@ export function useZoomGestures(layout: ZoomLayout, onSwipe: (direction: SwipeDi
   function getZoomAt(factor: number, touchX: number, touchY: number): Zoom {
     'worklet';
     const focus = { x: touchX - layout.viewport.width / 2, y: touchY - layout.viewport.height / 2 };
-    return zoomBy(zoom.get(), factor, focus, layout);
+    return applyZoom(zoom.get(), factor, focus, layout);
   }
 
   const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
@@ -36,7 +36,7 @@ export function useZoomGestures(layout: ZoomLayout, onSwipe: (direction: SwipeDi
     .numberOfTaps(2)
     .maxDistance(24)
     .onStart(({ x, y }) => {
-      animateTo(zoom.get().scale > 1 ? FITTED_ZOOM : getZoomAt(DOUBLE_TAP_FACTOR, x, y));
+      animateZoom(zoom.get().scale > 1 ? FITTED_ZOOM : getZoomAt(DOUBLE_TAP_FACTOR, x, y));
     });
 
   const pan = Gesture.Pan()
@@ -45,14 +45,14 @@ export function useZoomGestures(layout: ZoomLayout, onSwipe: (direction: SwipeDi
       isSwiping.set(numberOfPointers === 1 && zoom.get().scale === 1);
     })
     .onChange(({ changeX, changeY, translationX, translationY }) => {
-      if (!isSwiping.get()) zoom.set(panBy(zoom.get(), { x: changeX, y: changeY }, layout));
+      if (!isSwiping.get()) zoom.set(applyPan(zoom.get(), { x: changeX, y: changeY }, layout));
       else if (Math.abs(translationX) > Math.abs(translationY)) zoom.set({ ...FITTED_ZOOM, x: translationX });
       else zoom.set({ ...FITTED_ZOOM, y: Math.max(0, translationY) });
     })
     .onEnd(({ velocityX, velocityY }) => {
       const { x, y } = zoom.get();
       const momentum = { x: velocityX * MOMENTUM_SECONDS, y: velocityY * MOMENTUM_SECONDS };
-      animateTo(panBy(zoom.get(), momentum, layout));
+      animateZoom(applyPan(zoom.get(), momentum, layout));
       if (!isSwiping.get()) return;
       if (y > SWIPE_DISTANCE) scheduleOnRN(onSwipe, 'down');
       else if (Math.abs(x) > SWIPE_DISTANCE) scheduleOnRN(onSwipe, x < 0 ? 'left' : 'right');
@@ -66,6 +66,6 @@ export function useZoomGestures(layout: ZoomLayout, onSwipe: (direction: SwipeDi
   return {
     gesture: Gesture.Simultaneous(pinch, pan, doubleTap),
     animatedStyle,
-    zoomAtCentre: (factor: number) => animateTo(zoomBy(zoom.get(), factor, { x: 0, y: 0 }, layout)),
+    zoomAtCentre: (factor: number) => animateZoom(applyZoom(zoom.get(), factor, { x: 0, y: 0 }, layout)),
   };
 }

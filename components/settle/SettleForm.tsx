@@ -61,7 +61,7 @@ export function SettleForm({ ledger, transfer }: { ledger: Ledger; transfer: Tra
 
   function selectMethod(nextMethod: PaymentMethod) {
     setMethod(nextMethod);
-    // The IBAN panel opens below the fold on most phones.
+    // The IBAN panel opens below the viewport on most phones.
     if (nextMethod === 'iban') requestAnimationFrame(() => bodyRef.current?.scrollToEnd());
   }
 

@@ -19,7 +19,7 @@ export interface SuggestionActionsProps {
 export function SuggestionActions({ ledger, review, isDisabled }: SuggestionActionsProps) {
   const { t } = useTranslation();
   const session = useSession();
-  const reportOutcome = useOutcome();
+  const checkOutcome = useOutcome();
   const showToast = useToast();
   const { id: suggestionId, groupId, createdBy, status } = review.suggestion;
 
@@ -30,7 +30,7 @@ export function SuggestionActions({ ledger, review, isDisabled }: SuggestionActi
 
   async function sendAnswer(answer: Answer) {
     const result = await session.dispatch({ type: `suggestion.${answer}`, groupId, suggestionId });
-    if (reportOutcome(result)) showToast({ text: t(`suggestions.done.${answer}`) });
+    if (checkOutcome(result)) showToast({ text: t(`suggestions.done.${answer}`) });
   }
 
   const getButtonProps = (answer: Answer) => ({

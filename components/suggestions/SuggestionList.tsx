@@ -7,7 +7,7 @@ import { SuggestionCard } from './SuggestionCard';
 const INPUT_DELAY_MS = 600;
 
 /** Returns true for `INPUT_DELAY_MS` after each change of `value`. */
-function useHasJustChanged(value: string): boolean {
+function useHasRecentChange(value: string): boolean {
   const [debouncedValue, setDebouncedValue] = useState(value);
   useEffect(() => {
     const timer = setTimeout(() => setDebouncedValue(value), INPUT_DELAY_MS);
@@ -27,7 +27,7 @@ interface Props {
  */
 export function SuggestionList({ items, showContext }: Props) {
   const listKey = items.map(({ review: { suggestion } }) => `${suggestion.id}:${suggestion.status}`).join();
-  const isDisabled = useHasJustChanged(listKey);
+  const isDisabled = useHasRecentChange(listKey);
   return (
     <View className="gap-3">
       {items.map((item) => (

@@ -9,7 +9,7 @@ const LINE_HEIGHT_RATIO = 1.25;
 
 interface Props {
   amount: string;
-  /** The font size where there is room, before the device's text scale. */
+  /** The maximum font size, before the device's text scale. */
   preferredSize?: number;
   ink: Ink;
   className?: string;

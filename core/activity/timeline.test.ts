@@ -9,14 +9,14 @@ const buildTimeline = (groupId, seqs, hasOlder) => ({
 });
 
 test('a timeline stays a gapless prefix of the server entries under any sequence of operations', () => {
-  const operation = fc.oneof(fc.constantFrom('loadOlder', 'truncate'), fc.nat(2 * LIMIT));
+  const operation = fc.oneof(fc.constantFrom('loadOlderEntries', 'truncate'), fc.nat(2 * LIMIT));
   fc.assert(
     fc.property(fc.array(operation, { maxLength: 30 }), (operations) => {
       const serverEntries = [];
       let timeline = EMPTY_TIMELINE;
       for (const step of operations) {
         if (step === 'truncate') timeline = truncateTimeline(timeline, 3, Infinity);
-        else if (step === 'loadOlder') {
+        else if (step === 'loadOlderEntries') {
           const page = serverEntries.slice(timeline.entries.length).slice(0, LIMIT);
           timeline = addOlderPage(timeline, page, LIMIT);
         } else {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { endpoint } from '@/core/api/endpoint';
 import type { PlanStatus } from '@/core/plans/plan';
 
-/** Leaves room for a signed transaction with its certificate chain. */
+/** Large enough for a signed transaction with its certificate chain. */
 export const MAX_PROOF_LENGTH = 20_000;
 
 export type ProofRefusal = 'purchaseInvalid' | 'purchaseTaken';

@@ -3,7 +3,7 @@ import { getPeriodRanges, selectRangeDay } from './dateRange';
 test.each([
   ['2027-01-08', { start: '2026-12-01', end: '2026-12-31' }],
   ['2028-03-31', { start: '2028-02-01', end: '2028-02-29' }],
-])('last month, seen from %s, covers the whole previous month', (today, expected) => {
+])('last month, seen from %s, covers the entire previous month', (today, expected) => {
   expect(getPeriodRanges(today).lastMonth).toEqual(expected);
 });
 

@@ -4,7 +4,7 @@ import type { Query } from '@/core/store/query';
 
 export type NoticeReason = 'left' | 'deactivated' | 'removed' | 'groupDeleted';
 
-/** `notices/{id}`: tells an account that its access to a group ended, and its net balance at that moment. */
+/** `notices/{id}`: notifies an account that its access to a group ended, and its net balance at that moment. */
 export interface AccessNotice {
   id: string;
   userId: string;

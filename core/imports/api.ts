@@ -48,7 +48,7 @@ export const beginImport = endpoint(
   TIMEOUT_MS,
 ).returning<{ missingChunkIndexes: number[] }>();
 
-/** Stores one chunk of entries, which nobody can read until the import is published. Idempotent. */
+/** Stores one chunk of entries, which no client can read until the import is published. Idempotent. */
 export const stageImportChunk = endpoint(
   'imports.stage',
   z.strictObject({

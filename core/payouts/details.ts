@@ -58,7 +58,7 @@ export const hasSharedPayouts = (person: Participant): boolean =>
 
 /**
  * Returns the version of a save made at `savedAt` by the device's clock. It normally equals `savedAt`, so the
- * saving device knows it without another request.
+ * saving device can compute it without another request.
  */
 export const getNextPayoutVersion = (previousVersion: number, savedAt: number): number =>
   Math.max(savedAt, previousVersion + 1);

@@ -4,7 +4,7 @@ import { MAX_HOLDER_LENGTH } from './details';
 
 const MAX_PAYLOAD_BYTES = 331;
 const MAX_REFERENCE_LENGTH = 140;
-/** Leaves room for the fixed lines, the longest IBAN and the largest amount. */
+/** Reserves bytes for the fixed lines, the longest IBAN and the largest amount. */
 const MAX_HOLDER_BYTES = 210;
 
 export interface SepaTransfer {

@@ -29,7 +29,7 @@ function clampOffset(offset: number, photoLength: number, viewportLength: number
 }
 
 /** Moves `zoom` by `delta`, stopping where an edge of the photo would enter the viewport. */
-export function panBy({ x, y, scale }: Zoom, delta: Point, { viewport, photo }: ZoomLayout): Zoom {
+export function applyPan({ x, y, scale }: Zoom, delta: Point, { viewport, photo }: ZoomLayout): Zoom {
   'worklet';
   const pointsPerPixel = scale * Math.min(viewport.width / photo.width, viewport.height / photo.height);
   return {
@@ -40,10 +40,10 @@ export function panBy({ x, y, scale }: Zoom, delta: Point, { viewport, photo }: 
 }
 
 /** Multiplies the scale of `zoom` by `factor`, keeping the pixel under `focus` in position. */
-export function zoomBy(zoom: Zoom, factor: number, focus: Point, layout: ZoomLayout): Zoom {
+export function applyZoom(zoom: Zoom, factor: number, focus: Point, layout: ZoomLayout): Zoom {
   'worklet';
   const scale = Math.min(MAX_ZOOM, Math.max(1, zoom.scale * factor));
   const growth = scale / zoom.scale - 1;
   const delta = { x: (zoom.x - focus.x) * growth, y: (zoom.y - focus.y) * growth };
-  return panBy({ ...zoom, scale }, delta, layout);
+  return applyPan({ ...zoom, scale }, delta, layout);
 }

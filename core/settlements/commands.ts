@@ -15,7 +15,7 @@ const paymentSchema = z.strictObject({
   /** The last confirmed group `seq` on the sender's device. Settlements up to it are never duplicates. */
   syncedSeq: z.int().min(0).optional(),
   /**
-   * The number of settlements after `syncedSeq` with the same payer, payee and amount that the sender knew of.
+   * The number of settlements after `syncedSeq` with the same payer, payee and amount that the sender's device had.
    * Null skips the duplicate check.
    */
   alikeSeen: z.int().min(0).nullable(),

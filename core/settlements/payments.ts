@@ -5,7 +5,7 @@ import type { Settlement, SettlementFields } from '@/core/model/settlement';
 import { netOf } from '@/core/people/roster';
 import type { Payment } from './commands';
 
-/** What the sender knew of a group's settlements when they decided to pay. */
+/** The settlements of a group that were on the sender's device when they decided to pay. */
 export interface SyncSnapshot {
   /** The last group `seq` confirmed by the server. */
   syncedSeq: number;

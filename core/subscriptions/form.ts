@@ -59,7 +59,7 @@ export function filterActiveIds(group: Group, participantIds: readonly string[])
 }
 
 /** Converts stored or queued `fields` to form values. */
-export function toFormValues(group: Group, fields: SubscriptionFields, locale: string): FormValues {
+export function loadFormValues(group: Group, fields: SubscriptionFields, locale: string): FormValues {
   return {
     name: fields.name,
     amountText: formatPlain(fields.amountMinor, group.currency, locale),

@@ -51,7 +51,7 @@ export function getCycleProgress(state: BillingState, today: Day): number {
 }
 
 /** Sets `nextDue`. The result is active unless `nextDue` is past `endDate`. */
-function scheduleNext<T extends BillingState>(state: T, nextDue: Day): T {
+function scheduleNextCycle<T extends BillingState>(state: T, nextDue: Day): T {
   const scheduled = { ...state, nextDue };
   return { ...scheduled, active: !hasEnded(scheduled) };
 }
@@ -63,7 +63,10 @@ export function startBilling<T extends ScheduleFields>(
   backfill: boolean,
 ): T & BillingState {
   const nextDue = backfill ? fields.startDate : getDueDayAfter(fields, today);
-  return scheduleNext({ ...fields, nextDue, active: true, billableFrom: null, skippedDays: [] }, nextDue);
+  return scheduleNextCycle(
+    { ...fields, nextDue, active: true, billableFrom: null, skippedDays: [] },
+    nextDue,
+  );
 }
 
 /** Returns `state` after every due day up to and including `through` has been billed. */
@@ -71,19 +74,19 @@ export function advanceBilling<T extends BillingState>(state: T, through: Day): 
   const lastBilledDay = listUnbilledDays(state, through).at(-1);
   if (!lastBilledDay) return state;
   const nextDue = getDueDayAfter(state, lastBilledDay);
-  return scheduleNext({ ...state, billableFrom: nextDue }, nextDue);
+  return scheduleNextCycle({ ...state, billableFrom: nextDue }, nextDue);
 }
 
 /** Reactivates `state` on `today`. Due days before `today` are never billed. */
 export function resumeBilling<T extends BillingState>(state: T, today: Day): T {
-  return scheduleNext(
+  return scheduleNextCycle(
     { ...state, billableFrom: getLaterDay(state.billableFrom ?? today, today) },
     getDueDayOnOrAfter(state, getLaterDay(state.nextDue, today)),
   );
 }
 
 export const skipNextCycle = <T extends BillingState>(state: T): T =>
-  scheduleNext(
+  scheduleNextCycle(
     { ...state, skippedDays: [...state.skippedDays, state.nextDue] },
     getDueDayAfter(state, state.nextDue),
   );
@@ -95,7 +98,7 @@ export function getRestorableDay(state: BillingState, today: Day): Day | undefin
 }
 
 export const restoreCycle = <T extends BillingState>(state: T, day: Day): T =>
-  scheduleNext({ ...state, skippedDays: state.skippedDays.filter((skipped) => skipped !== day) }, day);
+  scheduleNextCycle({ ...state, skippedDays: state.skippedDays.filter((skipped) => skipped !== day) }, day);
 
 /**
  * Applies `fields` to `state`, which must be billed through `today`. A paused state stays paused, and an ended
@@ -109,7 +112,7 @@ export function applySchedule<T extends BillingState>(
 ): T {
   const merged = { ...state, ...fields };
   const edited = isSameSchedule(state, fields)
-    ? scheduleNext(merged, state.nextDue)
+    ? scheduleNextCycle(merged, state.nextDue)
     : restartSchedule(merged, today, backfill);
   if (state.active) return edited;
   return hasEnded(state) ? resumeBilling(edited, today) : { ...edited, active: false };
@@ -117,7 +120,7 @@ export function applySchedule<T extends BillingState>(
 
 function restartSchedule<T extends BillingState>(state: T, today: Day, backfill: boolean): T {
   if (state.billableFrom === null) return startBilling(state, today, backfill);
-  return scheduleNext(
+  return scheduleNextCycle(
     { ...state, skippedDays: state.skippedDays.filter((day) => day <= today) },
     getDueDayOnOrAfter(state, getLaterDay(state.billableFrom, today)),
   );

@@ -20,7 +20,7 @@ test('a QR code has a quiet zone of 4 modules', () => {
   });
 });
 
-test('a module covers a whole number of device pixels', () => {
+test('a module covers an integer number of device pixels', () => {
   const { moduleSize } = computeCodeLayout(EAN_13, { ...VIEWPORT, pixelRatio: 2.625 });
   expect(moduleSize * 2.625).toBeCloseTo(8);
 });

@@ -41,7 +41,7 @@ function countModules({ format, code }: CardCode): number {
   return sum(output.encodings.map(({ data }) => data.length));
 }
 
-/** Rounds `size` down to whole device pixels for sharp edges, except below 2, where that could halve the symbol. */
+/** Rounds `size` down to integer device pixels for sharp edges, except below 2, where that could halve the symbol. */
 function snapToPixels(size: number, pixelRatio: number): number {
   const pixelCount = Math.floor(size * pixelRatio);
   return pixelCount >= 2 ? pixelCount / pixelRatio : size;

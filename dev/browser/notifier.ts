@@ -46,9 +46,9 @@ export function browserNotifier(): Notifier {
 
   return {
     platform: 'web',
-    configure: async () => undefined,
+    configureDisplay: async () => undefined,
     getPermission: async () => getPermission(),
-    async show(message) {
+    async showMessage(message) {
       banner?.remove();
       banner = document.body.appendChild(createBanner(message));
     },
@@ -59,6 +59,6 @@ export function browserNotifier(): Notifier {
       tapHandlers.add(handler);
       return () => tapHandlers.delete(handler);
     },
-    dismissAll: async () => banner?.remove(),
+    dismissMessages: async () => banner?.remove(),
   };
 }

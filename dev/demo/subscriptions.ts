@@ -12,7 +12,7 @@ export async function seedSubscriptions({ world, giulia, marco, lea, flat, trip 
     nthDueDate(addDays(today, dayOffset), 'monthly', -monthsAgo);
 
   /** Sets the clock to `day`, billing each earlier cycle on its own due day. */
-  async function advanceTo(day: Day) {
+  async function advanceToDay(day: Day) {
     const dueDays = (await flat.rows('subscriptions')).flatMap((row) => listUnbilledDays(row, day));
     for (const dueDay of dueDays.sort()) {
       world.travelTo(dueDay);
@@ -21,33 +21,33 @@ export async function seedSubscriptions({ world, giulia, marco, lea, flat, trip 
     world.travelTo(day);
   }
 
-  await advanceTo(getPastDay(11, 2));
+  await advanceToDay(getPastDay(11, 2));
   const netflix = await flatSubscriptions.add(giulia, {
     name: 'Netflix',
     amountMinor: 1299,
     among: [giulia, marco, lea],
   });
-  await advanceTo(getPastDay(9, 5));
+  await advanceToDay(getPastDay(9, 5));
   const spotify = await flatSubscriptions.add(marco, { name: 'Spotify Family', amountMinor: 1800 });
-  await advanceTo(getPastDay(7, 12));
+  await advanceToDay(getPastDay(7, 12));
   const dazn = await flatSubscriptions.add(giulia, {
     name: 'DAZN',
     amountMinor: 3499,
     among: [giulia, marco, 'Pablo'],
   });
-  await advanceTo(getPastDay(5, -3));
+  await advanceToDay(getPastDay(5, -3));
   await flatSubscriptions.edit(giulia, netflix.id, { amountMinor: 1500 });
-  await advanceTo(getPastDay(4, -7));
+  await advanceToDay(getPastDay(4, -7));
   await flatSubscriptions.add(lea, {
     name: 'Google One',
     amountMinor: 9600,
     cycle: 'yearly',
     among: [giulia, lea],
   });
-  await advanceTo(getPastDay(2, -4));
+  await advanceToDay(getPastDay(2, -4));
   await flatSubscriptions.pause(giulia, dazn.id);
 
-  await advanceTo(addDays(today, -3));
+  await advanceToDay(addDays(today, -3));
   await new SubscriptionScenario(world, trip).add(marco, {
     name: 'Netflix',
     amountMinor: 1398,
@@ -55,5 +55,5 @@ export async function seedSubscriptions({ world, giulia, marco, lea, flat, trip 
   });
   await flatSubscriptions.edit(marco, spotify.id, { amountMinor: 2000 });
 
-  await advanceTo(today);
+  await advanceToDay(today);
 }

@@ -55,9 +55,10 @@ export function createActivityCache(vault: Vault, isMember: (groupId: string) =>
     store,
     removeGroup,
     /** Loads the stored timelines on the first call. */
-    restore: () => (restoration ??= readStoredTimelines().catch(() => undefined)),
-    get: (scope: ActivityScope): CachedTimeline | undefined => store.getState().timelines[getScopeKey(scope)],
-    set(scope: ActivityScope, timeline: CachedTimeline): void {
+    restoreTimelines: () => (restoration ??= readStoredTimelines().catch(() => undefined)),
+    getTimeline: (scope: ActivityScope): CachedTimeline | undefined =>
+      store.getState().timelines[getScopeKey(scope)],
+    setTimeline(scope: ActivityScope, timeline: CachedTimeline): void {
       if (!isMember(scope.groupId)) return;
       setInMemory(scope, timeline);
       if (scope.subjectId !== undefined) return;

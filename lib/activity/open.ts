@@ -23,15 +23,15 @@ export async function openActivity({ engine, onClose }: Pick<FeatureNeeds, 'engi
     scope: ActivityScope,
     completeSince: number,
   ): Promise<Result<unknown, Refusal>> {
-    const { entries = [], hasOlder = false } = cache.get(scope) ?? {};
+    const { entries = [], hasOlder = false } = cache.getTimeline(scope) ?? {};
     const oldest = entries.at(-1);
     const hiddenCount = entries.filter(({ at }) => at < completeSince).length;
     if (!oldest || !hasOlder || hiddenCount >= PAGE_SIZE) return ok(null);
 
     const page = await remote.fetch(buildOlderQuery(scope, oldest));
-    const current = cache.get(scope);
+    const current = cache.getTimeline(scope);
     if (page.ok && current?.entries.at(-1)?.id === oldest.id)
-      cache.set(scope, { ...current, ...addOlderPage(current, page.value, PAGE_SIZE) });
+      cache.setTimeline(scope, { ...current, ...addOlderPage(current, page.value, PAGE_SIZE) });
     return page;
   }
 
@@ -42,18 +42,18 @@ export async function openActivity({ engine, onClose }: Pick<FeatureNeeds, 'engi
     startSync: (history?: Required<ActivityScope>) => syncTimelines(engine, cache, history),
 
     /** Extends the merged timeline of `scopes` into the past, reading at most one page per scope. */
-    async loadOlder(scopes: readonly ActivityScope[]): Promise<Result<unknown, Refusal>> {
-      const completeSince = getCompleteSince(scopes.flatMap((scope) => cache.get(scope) ?? []));
+    async loadOlderEntries(scopes: readonly ActivityScope[]): Promise<Result<unknown, Refusal>> {
+      const completeSince = getCompleteSince(scopes.flatMap((scope) => cache.getTimeline(scope) ?? []));
       const results = await Promise.all(scopes.map((scope) => fetchOlderPage(scope, completeSince)));
       return results.find((result) => !result.ok) ?? ok(null);
     },
 
     markAllRead(): void {
       for (const { group } of ledgers.store.getState().all) {
-        const timeline = cache.get({ groupId: group.id });
+        const timeline = cache.getTimeline({ groupId: group.id });
         const readSeq = timeline?.entries[0]?.seq ?? 0;
         if (timeline && readSeq > timeline.readSeq)
-          cache.set({ groupId: group.id }, { ...timeline, readSeq });
+          cache.setTimeline({ groupId: group.id }, { ...timeline, readSeq });
       }
     },
   };

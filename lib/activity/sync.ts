@@ -23,13 +23,13 @@ function listenForNewEntries(
   ledger: Ledger,
   scope: ActivityScope,
 ): Stop {
-  const initial = cache.get(scope);
+  const initial = cache.getTimeline(scope);
   const limit = initial ? CATCH_UP_LIMIT : PAGE_SIZE;
   return remote.listen(buildNewestQuery(scope, initial?.entries[0]?.seq ?? 0, limit), {
     next(page) {
-      const cached = cache.get(scope);
+      const cached = cache.getTimeline(scope);
       const timeline = addNewestPage(cached ?? EMPTY_TIMELINE, page, limit);
-      cache.set(scope, {
+      cache.setTimeline(scope, {
         ...timeline,
         // A change can raise the group `seq` without logging an entry.
         syncedSeq: Math.max(timeline.syncedSeq, getConfirmedSeq(ledger)),
@@ -60,12 +60,12 @@ export function syncTimelines(engine: Engine, cache: ActivityCache, history?: Re
       // The rules deny queries on a group whose creation is still pending.
       if (scope.groupId !== groupId || listenersByGroupId.has(groupId) || getConfirmedSeq(ledger) === 0)
         continue;
-      if (getLatestSeq(ledger, scope) > (cache.get(scope)?.syncedSeq ?? 0))
+      if (getLatestSeq(ledger, scope) > (cache.getTimeline(scope)?.syncedSeq ?? 0))
         listenersByGroupId.set(groupId, listenForNewEntries(engine, cache, ledger, scope));
     }
   }
 
-  void cache.restore().then(() => {
+  void cache.restoreTimelines().then(() => {
     if (isStopped) return;
     unsubscribe = engine.ledgers.store.subscribe(updateListeners);
     updateListeners();

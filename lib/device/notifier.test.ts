@@ -22,8 +22,8 @@ beforeEach(() => {
 });
 
 test('show posts to the channel that configure created', async () => {
-  await phoneNotifier.configure('Group activity');
-  await phoneNotifier.show({ id: 'id' });
+  await phoneNotifier.configureDisplay('Group activity');
+  await phoneNotifier.showMessage({ id: 'id' });
   const [channelId] = Notifications.setNotificationChannelAsync.mock.calls[0];
   expect(Notifications.scheduleNotificationAsync.mock.calls[0][0].trigger).toEqual({ channelId });
 });

@@ -11,12 +11,12 @@ export interface Notifier {
   /** Stored with the device token, so that the server can choose a delivery service. */
   platform: string;
   /** Enables display in the foreground and creates the Android channel, which the permission prompt requires. */
-  configure(channelName: string): Promise<void>;
+  configureDisplay(channelName: string): Promise<void>;
   getPermission(): Promise<NotificationPermission>;
-  show(message: PushMessage): Promise<void>;
+  showMessage(message: PushMessage): Promise<void>;
   /** Calls `handler` once with the data of each tapped notification, including one that launched the app. */
   onTap(handler: (data: unknown) => void): Stop;
-  dismissAll(): Promise<void>;
+  dismissMessages(): Promise<void>;
 }
 
 const CHANNEL_ID = 'activity';
@@ -24,7 +24,7 @@ const CHANNEL_ID = 'activity';
 export const phoneNotifier: Notifier = {
   platform: Platform.OS,
 
-  async configure(channelName) {
+  async configureDisplay(channelName) {
     Notifications.setNotificationHandler({
       // Android shows no banner when `shouldPlaySound` is false.
       handleNotification: async () => ({
@@ -47,7 +47,7 @@ export const phoneNotifier: Notifier = {
     return canAskAgain ? 'undetermined' : 'denied';
   },
 
-  async show({ id, userId, title, body, path }) {
+  async showMessage({ id, userId, title, body, path }) {
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       content: { title, body, data: { userId, path } },
@@ -71,5 +71,5 @@ export const phoneNotifier: Notifier = {
     return () => subscription.remove();
   },
 
-  dismissAll: () => Notifications.dismissAllNotificationsAsync(),
+  dismissMessages: () => Notifications.dismissAllNotificationsAsync(),
 };

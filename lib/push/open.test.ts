@@ -12,9 +12,9 @@ async function openWithPermission(permission, call = jest.fn().mockResolvedValue
   const notifier = {
     platform: 'ios',
     getPermission: jest.fn().mockResolvedValue(permission),
-    show: jest.fn().mockResolvedValue(undefined),
+    showMessage: jest.fn().mockResolvedValue(undefined),
     onTap: jest.fn(),
-    dismissAll: jest.fn(),
+    dismissMessages: jest.fn(),
   };
   const connection = { onChance: jest.fn() };
   const vault = createVault(createMemoryStorage(new Map()), IDENTITY_CIPHER, 'account');
@@ -71,7 +71,7 @@ test('only messages for the signed-in account are shown', async () => {
   const { emitMessage, notifier } = await openWithPermission('granted');
   emitMessage({ userId: 'ben' });
   emitMessage({ userId: 'anna' });
-  expect(notifier.show.mock.calls).toEqual([[{ userId: 'anna' }]]);
+  expect(notifier.showMessage.mock.calls).toEqual([[{ userId: 'anna' }]]);
 });
 
 test.each([

@@ -41,11 +41,11 @@ export async function openNotifications({ engine, services, onClose, onSignOut }
     onClose(registration.stopRetries);
     onClose(
       push.onMessage((message) => {
-        if (message.userId === engine.userId) notifier.show(message).catch(console.error);
+        if (message.userId === engine.userId) notifier.showMessage(message).catch(console.error);
       }),
     );
     onSignOut(registration.unregisterToken);
-    onSignOut(notifier.dismissAll);
+    onSignOut(notifier.dismissMessages);
   }
 
   const runSerially = inTurn();
@@ -65,7 +65,7 @@ export async function openNotifications({ engine, services, onClose, onSignOut }
       return isGranted;
     },
 
-    /** Updates run serially, because each one writes the whole toggle map and must include the previous one. */
+    /** Updates run serially, because each one writes the entire toggle map and must include the previous one. */
     setKindEnabled: (kind: NotificationKind, isEnabled: boolean): Queued =>
       runSerially(async () => {
         const { user } = engine.account.store.getState();

@@ -14,7 +14,7 @@ export function startCleanup({ outbox, ledgers, clock }: Engine, photoFiles: Pho
   let cancelTimer: Stop | undefined;
 
   /** A file that cannot be deleted now is found again by the next eviction. */
-  const removePhoto = (key: string) => void photos.remove(key).catch(() => undefined);
+  const removePhoto = (key: string) => void photos.removePhoto(key).catch(() => undefined);
 
   function evictUnusedPhotos() {
     const { all } = ledgers.store.getState();
@@ -47,7 +47,7 @@ export function startCleanup({ outbox, ledgers, clock }: Engine, photoFiles: Pho
     discardUnsavedPhoto(key: string): void {
       if (unsavedKeys.delete(key)) removePhoto(key);
     },
-    stop() {
+    stopCleanup() {
       subscriptions.forEach((unsubscribe) => unsubscribe());
       cancelTimer?.();
     },

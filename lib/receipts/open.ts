@@ -17,8 +17,8 @@ export async function openReceipts({ engine, services, cipher, onClose, onWipe }
   const cleanup = startCleanup(engine, photoFiles, photos);
 
   onClose(startUploader(engine, uploads, commands));
-  onClose(cleanup.stop);
-  onWipe(photoFiles.wipe);
+  onClose(cleanup.stopCleanup);
+  onWipe(photoFiles.wipeFiles);
 
   return {
     isAvailable: services.media !== undefined,
@@ -30,7 +30,7 @@ export async function openReceipts({ engine, services, cipher, onClose, onWipe }
     async addPhoto(jpeg: Uint8Array): Promise<string> {
       const localKey = createLocalKey(engine.newId());
       cleanup.keepUnsavedPhoto(localKey);
-      await photos.save(localKey, jpeg);
+      await photos.savePhoto(localKey, jpeg);
       return localKey;
     },
 

@@ -30,19 +30,23 @@ export function createPhotoCache(photoFiles: PhotoFiles, transfer: Transfer) {
     return uri;
   }
 
-  async function readThrough(key: string, variant: PhotoVariant, produce: () => Promise<Uint8Array>) {
-    const stored = await photoFiles.read(key, variant);
+  async function readOrProduceJpeg(
+    key: string,
+    variant: PhotoVariant,
+    produceJpeg: () => Promise<Uint8Array>,
+  ) {
+    const stored = await photoFiles.readFile(key, variant);
     if (stored) return stored;
-    const jpeg = await produce();
+    const jpeg = await produceJpeg();
     // On a full disk the photo is still displayed; it is only unavailable offline.
-    await photoFiles.write(key, variant, jpeg).catch(() => undefined);
+    await photoFiles.writeFile(key, variant, jpeg).catch(() => undefined);
     return jpeg;
   }
 
   const loadJpeg = (key: string): Promise<Uint8Array> =>
-    readThrough(key, 'full', async () => {
+    readOrProduceJpeg(key, 'full', async () => {
       if (isLocalKey(key)) throw new Error(`The file of ${key} is missing.`);
-      return transfer.download(key);
+      return transfer.downloadFile(key);
     });
 
   return {
@@ -54,21 +58,22 @@ export function createPhotoCache(photoFiles: PhotoFiles, transfer: Transfer) {
       uris.full.get(key) ?? cacheUri(key, 'full', await loadJpeg(key)),
 
     async loadThumbnailUri(key: string, { createThumbnail, signal }: ThumbnailOptions): Promise<string> {
-      const produce = () => runInPool(async () => createThumbnail(await loadJpeg(key)), signal);
+      const produceJpeg = () => runInPool(async () => createThumbnail(await loadJpeg(key)), signal);
       return (
-        uris.thumbnail.get(key) ?? cacheUri(key, 'thumbnail', await readThrough(key, 'thumbnail', produce))
+        uris.thumbnail.get(key) ??
+        cacheUri(key, 'thumbnail', await readOrProduceJpeg(key, 'thumbnail', produceJpeg))
       );
     },
 
     /** Resolves once the photo is on disk. */
-    async save(key: string, jpeg: Uint8Array): Promise<void> {
-      await photoFiles.write(key, 'full', jpeg);
+    async savePhoto(key: string, jpeg: Uint8Array): Promise<void> {
+      await photoFiles.writeFile(key, 'full', jpeg);
       cacheUri(key, 'full', jpeg);
     },
 
-    remove(key: string): Promise<void> {
+    removePhoto(key: string): Promise<void> {
       for (const variant of PHOTO_VARIANTS) uris[variant].delete(key);
-      return photoFiles.remove(key);
+      return photoFiles.removeFiles(key);
     },
   };
 }

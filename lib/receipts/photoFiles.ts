@@ -35,13 +35,13 @@ export async function openPhotoFiles(files: Files, cipher: Cipher, userId: strin
     listKeys: (): string[] => [...storedKeys],
 
     /** Resolves to null if the file is missing or corrupt. */
-    async read(key: string, variant: PhotoVariant): Promise<Uint8Array | null> {
+    async readFile(key: string, variant: PhotoVariant): Promise<Uint8Array | null> {
       const path = getPath(key, variant);
       const sealed = await files.read(path);
       return sealed && cipher.open(sealed, path).catch(() => null);
     },
 
-    write: (key: string, variant: PhotoVariant, jpeg: Uint8Array): Promise<void> =>
+    writeFile: (key: string, variant: PhotoVariant, jpeg: Uint8Array): Promise<void> =>
       runInOrder(async () => {
         if (isWiped) return;
         const path = getPath(key, variant);
@@ -49,10 +49,10 @@ export async function openPhotoFiles(files: Files, cipher: Cipher, userId: strin
         await files.write(path, await cipher.seal(jpeg, path));
       }),
 
-    remove: (key: string): Promise<void> => runInOrder(() => removeVariants(key)),
+    removeFiles: (key: string): Promise<void> => runInOrder(() => removeVariants(key)),
 
     /** Deletes every file and ignores later writes, such as that of a download still in progress. */
-    wipe: (): Promise<void> =>
+    wipeFiles: (): Promise<void> =>
       runInOrder(async () => {
         isWiped = true;
         await Promise.all([...storedKeys].map(removeVariants));

@@ -34,7 +34,7 @@ export const findLatestChange = (items: readonly OutboxItem[], item: OutboxItem)
 /** A photo that has to be uploaded before its commands can be sent. */
 export interface QueuedPhoto {
   localKey: string;
-  /** The first item that carries it. This one is parked if the upload fails, and the others wait behind it. */
+  /** The first item that carries it. This one is parked if the upload fails, which blocks the others. */
   item: OutboxItem;
 }
 

@@ -22,18 +22,18 @@ export function createTransfer({ media, files }: Pick<Services, 'media' | 'files
 
   return {
     /** Resolves to the media key. The decrypted file `fileName` exists only during the upload. */
-    async upload(fileName: string, jpeg: Uint8Array): Promise<string> {
+    async uploadFile(fileName: string, jpeg: Uint8Array): Promise<string> {
       const uri = await files.writeTemporary(fileName, jpeg);
       return runWithTimeout(async () => requireMedia().upload(uri)).finally(() => files.removeTemporary(uri));
     },
 
-    download: (key: string): Promise<Uint8Array> =>
+    downloadFile: (key: string): Promise<Uint8Array> =>
       runWithTimeout(async () => {
         const response = await fetch(await requireMedia().getUrl(key));
         if (!response.ok) throw new Error(`The photo download failed with HTTP status ${response.status}.`);
         return new Uint8Array(await response.arrayBuffer());
       }),
 
-    delete: (key: string): Promise<void> => runWithTimeout(async () => requireMedia().delete(key)),
+    deleteFile: (key: string): Promise<void> => runWithTimeout(async () => requireMedia().delete(key)),
   };
 }

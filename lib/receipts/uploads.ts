@@ -24,7 +24,7 @@ export async function openUploads({ vault, outbox, remote }: Engine, photos: Pho
 
   // These were discarded between upload and registration. If the call fails, the server's orphan job deletes them.
   for (const [localKey, { mediaKey, isRegistered }] of savedEntries) {
-    if (!isRegistered && !uploads.has(localKey)) transfer.delete(mediaKey).catch(() => undefined);
+    if (!isRegistered && !uploads.has(localKey)) transfer.deleteFile(mediaKey).catch(() => undefined);
   }
 
   function saveProgress(localKey: string, upload: Upload) {
@@ -42,21 +42,21 @@ export async function openUploads({ vault, outbox, remote }: Engine, photos: Pho
     async uploadPhoto(localKey: string): Promise<UploadOutcome> {
       const jpeg = await photos.loadJpeg(localKey);
       const mediaKey =
-        uploads.get(localKey)?.mediaKey ?? (await transfer.upload(`${encodeKey(localKey)}.jpg`, jpeg));
+        uploads.get(localKey)?.mediaKey ?? (await transfer.uploadFile(`${encodeKey(localKey)}.jpg`, jpeg));
       await saveProgress(localKey, { mediaKey, isRegistered: false });
 
       const reply = await remote.call(registerReceipt, { key: mediaKey });
       if (!reply.ok) {
         if (reply.error.code === 'offline') return 'offline';
         uploads.delete(localKey);
-        await transfer.delete(mediaKey);
+        await transfer.deleteFile(mediaKey);
         return 'failed';
       }
 
       // The copy under the media key is only a cache, so a full disk does not fail the upload.
-      await photos.save(mediaKey, jpeg).catch(() => undefined);
+      await photos.savePhoto(mediaKey, jpeg).catch(() => undefined);
       await saveProgress(localKey, { mediaKey, isRegistered: true });
-      await photos.remove(localKey);
+      await photos.removePhoto(localKey);
       return 'uploaded';
     },
   };

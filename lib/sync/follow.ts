@@ -3,7 +3,7 @@ import type { Stop } from '@/lib/clock';
 import type { Remote } from '@/lib/remote/remote';
 import { changesAfter, type Cursor } from './queries';
 
-/** Firestore reads a listener's whole result again after a long disconnection, so the live result is kept small. */
+/** Firestore reads a listener's entire result again after a long disconnection, so the live result is kept small. */
 const MAX_LIVE_ROW_COUNT = 10;
 
 export interface RowPage<K extends RowKind> {

@@ -37,7 +37,7 @@ export function createCardActions(engine: Engine, findCard: (cardId: string) => 
     async deleteCard(cardId: string): Queued {
       const result = await engine.enqueue(deleteCard, { cardId }, { writes: [cardId] });
       if (!result.ok) return result;
-      // A refused edit would block the deletion behind it, leaving the card shared.
+      // A refused edit would block the queued deletion, leaving the card shared.
       const queuedEdits = engine.outbox.store
         .getState()
         .items.filter(({ command, writes }) => command.type === editCard.type && writes.includes(cardId));

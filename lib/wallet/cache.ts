@@ -31,7 +31,7 @@ export async function openCardCache({ engine, onClose }: Pick<FeatureNeeds, 'eng
   let failureCount = 0;
   let cancelRetry: Stop | undefined;
 
-  /** The snapshot can lag behind this device's commands, so the user's own cards are evicted only by a fetch. */
+  /** The snapshot can be older than this device's commands, so the user's own cards are evicted only by a fetch. */
   const isReadable = (card: LoyaltyCard) => card.ownerId === userId || !snapshot || snapshot.has(card.id);
 
   function storeFetchedCards(requestedIds: readonly string[], fetchedCards: readonly LoyaltyCard[]) {

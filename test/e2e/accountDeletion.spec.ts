@@ -70,7 +70,7 @@ test('check 12: deleting the account signs out, shows "Former member", keeps bal
     await expect(text(benPage, 'Ex membro').first()).toBeVisible();
   });
 
-  await test.step('the card and the receipt are gone from storage', async () => {
+  await test.step('the card and the receipt are deleted from storage', async () => {
     expect(await world.get(`loyaltyCards/${cardId}`)).toBeUndefined();
     expect(await world.server.media.listFiles(anna.userId)).toEqual([]);
   });

@@ -96,7 +96,7 @@ test('analytics: the basis, currency and group selectors determine the total', a
   await expect(getTotal(page)).toHaveText('€11.00your share');
 });
 
-test('analytics: a tip opens the entries behind it', async ({ world, open }) => {
+test('analytics: a tip opens its source entries', async ({ world, open }) => {
   const { anna, group } = await createFlat(world);
   for (let index = 0; index < 5; index++) await group.addExpense(anna, { title: 'Coffee', amountMinor: 300 });
   const netflix = await new SubscriptionScenario(world, group).add(anna);

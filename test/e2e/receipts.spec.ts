@@ -188,7 +188,7 @@ test('a failed upload offers Save without photo and Retry', async ({ world, open
   });
 });
 
-test('replacing and removing a receipt leaves no file behind', async ({ world, open }) => {
+test('replacing and removing a receipt deletes both files', async ({ world, open }) => {
   const { ada, group, path } = await createProGroup(world);
   const expense = await addExpenseWithReceipt(group, ada);
   const page = await open(ada, { path: `${path}/expenses/${expense.id}` });

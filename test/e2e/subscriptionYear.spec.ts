@@ -32,7 +32,7 @@ test('a year with a price rise, a dropped member and a pause gives the expected 
   const billedCycles = getVisibleByTestId(page, 'billed-cycle');
 
   /** Waits for the outbox to drain, sets both clocks to `monthAndDay`, and bills this group. */
-  async function advanceTo(monthAndDay) {
+  async function advanceToDay(monthAndDay) {
     await expect(text(page, 'Pending')).toHaveCount(0);
     world.travelTo(`${year}-${monthAndDay}`);
     await page.clock.setSystemTime(world.server.now());
@@ -40,7 +40,7 @@ test('a year with a price rise, a dropped member and a pause gives the expected 
   }
 
   await test.step('15 January: Anna adds Netflix at 13.99 for three people', async () => {
-    await advanceTo('01-15');
+    await advanceToDay('01-15');
     await button(page, 'Add subscription').click();
     await button(page, 'Netflix').click();
     await field(page, 'Amount').fill('13.99');
@@ -50,7 +50,7 @@ test('a year with a price rise, a dropped member and a pause gives the expected 
   });
 
   await test.step('1 April: the price rises to 17.99', async () => {
-    for (const day of ['02-15', '03-15', '04-01']) await advanceTo(day);
+    for (const day of ['02-15', '03-15', '04-01']) await advanceToDay(day);
     await button(page, 'Edit').click();
     await field(page, 'Amount').fill('17.99');
     await saveSubscriptionForm(page);
@@ -61,18 +61,18 @@ test('a year with a price rise, a dropped member and a pause gives the expected 
   });
 
   await test.step('20 June: Cleo is dropped', async () => {
-    for (const day of ['04-15', '05-15', '06-15', '06-20']) await advanceTo(day);
+    for (const day of ['04-15', '05-15', '06-15', '06-20']) await advanceToDay(day);
     await button(page, 'Edit').click();
     await getParticipantCheckbox(page, 'Cleo').click();
     await saveSubscriptionForm(page);
   });
 
   await test.step('1 August to 1 October: paused', async () => {
-    for (const day of ['07-15', '08-01']) await advanceTo(day);
+    for (const day of ['07-15', '08-01']) await advanceToDay(day);
     await confirmSubscriptionAction(page, 'Pause subscription', 'Pause');
-    for (const day of ['08-15', '09-15', '10-01']) await advanceTo(day);
+    for (const day of ['08-15', '09-15', '10-01']) await advanceToDay(day);
     await confirmSubscriptionAction(page, 'Resume subscription', 'Resume');
-    for (const day of ['10-15', '11-15', '12-15', '12-31']) await advanceTo(day);
+    for (const day of ['10-15', '11-15', '12-15', '12-31']) await advanceToDay(day);
   });
 
   await test.step('ten cycles are listed, and a cycle links to its expense and back', async () => {

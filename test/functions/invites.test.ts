@@ -45,7 +45,7 @@ describe('invite.preview', () => {
     expect(await group.read()).toEqual(expected);
   });
 
-  test('tells a member that they have already joined', async () => {
+  test('reports that a member has already joined', async () => {
     expect((await anna.call(previewInvite, { code })).value.isMember).toBe(true);
   });
 });

@@ -81,10 +81,10 @@ test("expense.add cannot overwrite another member's expense", async () => {
 });
 
 test('the creator owns the expenses of a member who has left', async () => {
-  const leaver = await world.person('leaver');
-  await world.join(leaver, group);
-  const command = (await createOwnerCommands(leaver))['expense.edit'];
-  await leaver.run({ type: 'person.leave', groupId: group.id });
+  const formerMember = await world.person('formerMember');
+  await world.join(formerMember, group);
+  const command = (await createOwnerCommands(formerMember))['expense.edit'];
+  await formerMember.run({ type: 'person.leave', groupId: group.id });
 
   expect(await callers.creator.send(command)).toMatchObject({ ok: true });
 });

@@ -189,7 +189,7 @@ test('an entry older than a day is not sent', async () => {
   expect(listReceivers()).toEqual([]);
 });
 
-test('a token reported dead is deleted', async () => {
+test('a token reported as deadToken is deleted', async () => {
   send.mockResolvedValue('deadToken');
   await runTrigger();
   expect(await world.query(buildTokensQuery(ben.userId))).toEqual([]);

@@ -41,7 +41,7 @@ describe('submitting a proof', () => {
     expect(await readPlanStatus(world, anna)).toEqual(await getExpectedStatus(proof));
   });
 
-  test('grants nothing for a proof that the store does not know', async () => {
+  test('grants nothing for a proof that is unknown to the store', async () => {
     expect(await submitProof(anna, 'unknown')).toEqual({
       status: FREE_STATUS,
       proofRefusal: 'purchaseInvalid',

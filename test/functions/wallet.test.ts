@@ -164,7 +164,7 @@ describe('free plan', () => {
     expect(results.filter(({ ok }) => !ok)).toEqual(Array(2).fill(refusal('planLimit', 'cards')));
   });
 
-  test('deleting the card makes room for another', async () => {
+  test('deleting the card allows adding another', async () => {
     const owner = await world.person('Owner');
     await owner.run({ type: 'card.delete', cardId: await createCard(owner) });
     expect(await owner.send(buildAddCommand())).toMatchObject({ ok: true });

@@ -6,7 +6,7 @@ export interface PushImplementation {
   /** Creates the `Push` of a new device, on which the permission prompt is answered with `isGranted`. */
   createDevice(options: { isGranted: boolean }): Push;
   sender: PushSender;
-  /** A token that the service does not know. */
+  /** A token that is not registered with the service. */
   deadToken: string;
 }
 

@@ -65,11 +65,11 @@ test('the first sync reads one page of a long history', async () => {
   expect(await syncAndCountReads()).toBe(PAGE_SIZE);
 });
 
-test('loadOlder reaches the first entry without repeating any', async () => {
+test('loadOlderEntries reaches the first entry without repeating any', async () => {
   await addExpenses(PAGE_SIZE + 5);
   await launchApp();
   await syncAndCountReads();
-  await Promise.all([activity.loadOlder([{ groupId: group.id }]), scheduler.drainTasks()]);
+  await Promise.all([activity.loadOlderEntries([{ groupId: group.id }]), scheduler.drainTasks()]);
   const { seq: lastSeq } = await group.read();
   expect(getFeed().map((entry) => entry.activity.seq)).toEqual(
     Array.from({ length: lastSeq }, (_, index) => lastSeq - index),

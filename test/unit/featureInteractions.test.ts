@@ -28,7 +28,7 @@ test('a member cannot create an expense under the id of a future cycle', async (
   expect(result).toEqual(buildRefusal('invalid'));
 });
 
-test('a subscription id that leaves no room for the day in its expense ids is refused', async () => {
+test('a subscription id too long to append the day for its expense ids is refused', async () => {
   const { anna, subscriptions } = await createSubscriptionWorld();
 
   const result = await anna.send({ ...subscriptions.buildAddCommand(anna), subscriptionId: 'a'.repeat(90) });

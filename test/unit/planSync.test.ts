@@ -129,7 +129,7 @@ describe('purchasePlan', () => {
 });
 
 describe('restorePurchase', () => {
-  test('grants Pro for a subscription that the device did not know', async () => {
+  test('grants Pro for a subscription that is not stored on the device', async () => {
     startSubscription();
     const device = await openDevice({ getEntitlement: async () => null });
     expect(await device.restorePurchase()).toEqual(ok('restored'));
@@ -160,7 +160,7 @@ describe('the background sync', () => {
     expect(device.network.requestTimes).toHaveLength(1);
   });
 
-  test('picks up a renewal in the foreground', async () => {
+  test('detects a renewal in the foreground', async () => {
     startSubscription();
     const device = await openDevice();
     storeExpiresAt += PERIOD_MS;
@@ -169,7 +169,7 @@ describe('the background sync', () => {
     expect(device.plan.store.getState()).toMatchObject({ pro: true, proUntil: storeExpiresAt });
   });
 
-  test('picks up a renewal when proUntil passes while the app is open', async () => {
+  test('detects a renewal when proUntil passes while the app is open', async () => {
     startSubscription();
     const device = await openDevice();
     storeExpiresAt += PERIOD_MS;
@@ -179,7 +179,7 @@ describe('the background sync', () => {
     expect(device.isPro()).toBe(true);
   });
 
-  test('picks up a refund in the foreground', async () => {
+  test('detects a refund in the foreground', async () => {
     startSubscription();
     const device = await openDevice();
     storeExpiresAt = null;
@@ -192,7 +192,7 @@ describe('the background sync', () => {
     expect((await openDevice({ getEntitlement: async () => null })).isPro()).toBe(true);
   });
 
-  test('picks up a refund on a second device after the interval', async () => {
+  test('detects a refund on a second device after the interval', async () => {
     await anna.call(syncPlan, startSubscription());
     const device = await openDevice({ getEntitlement: async () => null });
     storeExpiresAt = null;

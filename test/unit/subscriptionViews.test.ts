@@ -1,6 +1,6 @@
 import { getBillTotals, listBills } from '@/core/subscriptions/bills';
 import { getMonthlyCost, getMonthlyTotals, getParticipantCosts } from '@/core/subscriptions/costs';
-import { createFormValues, previewSchedule, toFormValues, validateForm } from '@/core/subscriptions/form';
+import { createFormValues, previewSchedule, loadFormValues, validateForm } from '@/core/subscriptions/form';
 import { getAnnouncedPriceChange } from '@/core/subscriptions/prices';
 import { sortSubscriptions } from '@/core/subscriptions/sorting';
 import { listUpcomingDays } from '@/core/subscriptions/state';
@@ -126,7 +126,7 @@ describe('form', () => {
 
   test('a subscription with billed cycles offers no backfill', () => {
     const current = findSubscription('Netflix');
-    const values = { ...toFormValues(ledger.group, current, 'en'), startDate: '2029-06-01' };
+    const values = { ...loadFormValues(ledger.group, current, 'en'), startDate: '2029-06-01' };
     expect(previewSchedule(values, buildContext(current)).backfillCount).toBe(0);
   });
 });

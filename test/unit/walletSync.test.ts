@@ -122,7 +122,7 @@ function runRandomAction({ scheduler: { random }, group }, device) {
   return device.wallet.deleteCard(card.id);
 }
 
-/** Unblocks the commands that wait behind a refused one, and returns the discarded items. */
+/** Unblocks the commands that depend on a refused one, and returns the discarded items. */
 function discardRefusedItems(device) {
   const refusedItems = device.getOutboxItems().filter(({ refusal }) => refusal);
   for (const { id } of refusedItems) void device.engine.outbox.discard(id);

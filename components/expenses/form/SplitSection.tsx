@@ -17,7 +17,7 @@ import type { FormSectionProps } from './types';
 import { useErrorText } from './useErrorText';
 import { UsualSplitToggle } from './UsualSplitToggle';
 
-/** In a narrower window, a row with an input has no room for an avatar. */
+/** In a narrower window, a row with an input is too narrow for an avatar. */
 const MIN_WIDTH_FOR_AVATARS = 375;
 
 /** The split mode, and each person's checkbox, input and live share. */

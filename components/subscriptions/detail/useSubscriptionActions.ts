@@ -30,7 +30,7 @@ export function useSubscriptionActions({ ledger, subscription }: SubscriptionPro
   const session = useSession();
   const people = usePeople(ledger);
   const showToast = useToast();
-  const handleOutcome = useOutcome();
+  const checkOutcome = useOutcome();
   const checkPlanGate = usePlanGate();
   const today = useBillingDay(ledger.group);
   const [requestedAction, setRequestedAction] = useState<ActionName | null>(null);
@@ -81,11 +81,11 @@ export function useSubscriptionActions({ ledger, subscription }: SubscriptionPro
       setRequestedAction(null);
       // Navigating first prevents the route from rendering its not-found state for the deleted row.
       if (action === 'delete') goBack();
-      if (handleOutcome(await session.dispatch(buildCommand(action))))
+      if (checkOutcome(await session.dispatch(buildCommand(action))))
         showToast({ text: t(`subscriptions.actions.${action}.done`) });
     },
     async undoSkip(day: Day) {
-      handleOutcome(await session.dispatch({ type: 'subscription.unskip', ...target, day }));
+      checkOutcome(await session.dispatch({ type: 'subscription.unskip', ...target, day }));
     },
   };
 }

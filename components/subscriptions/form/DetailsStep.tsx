@@ -28,7 +28,7 @@ export function DetailsStep({ ledger, form }: { ledger: Ledger; form: Subscripti
   const { t } = useTranslation();
   const format = useFormat();
   const showToast = useToast();
-  const handleOutcome = useOutcome();
+  const checkOutcome = useOutcome();
   const leaveGuard = useLeaveGuard(form.isDirty);
   const scrollView = useRef<ScrollView>(null);
   const participantsOffset = useRef(0);
@@ -55,7 +55,7 @@ export function DetailsStep({ ledger, form }: { ledger: Ledger; form: Subscripti
   async function handleSavePress() {
     setHasSubmitted(true);
     if (!validation.ok) return scrollToError(validation.error);
-    if (!handleOutcome(await form.saveSubscription(validation.value))) return;
+    if (!checkOutcome(await form.saveSubscription(validation.value))) return;
     showToast({ text: t('subscriptions.form.saved') });
     leaveGuard.leave();
   }

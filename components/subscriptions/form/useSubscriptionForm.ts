@@ -6,7 +6,7 @@ import type { Subscription, SubscriptionFields } from '@/core/model/subscription
 import {
   createFormValues,
   filterActiveIds,
-  toFormValues,
+  loadFormValues,
   type FormContext,
   type FormValues,
 } from '@/core/subscriptions/form';
@@ -42,14 +42,14 @@ export function useSubscriptionForm({ group, me }: Ledger, current: Subscription
   const [isSaving, setSaving] = useState(false);
 
   function createLatestState(): FormState {
-    const values = current ? toFormValues(group, current, locale) : createFormValues(group, me.id, today);
+    const values = current ? loadFormValues(group, current, locale) : createFormValues(group, me.id, today);
     return { values, initialValues: values, baseUpdatedAt: current?.updatedAt, conflictingValues: null };
   }
 
   const [state, setState] = useState<FormState>(() => {
     if (!refusedCommand) return createLatestState();
     const values = {
-      ...toFormValues(group, refusedCommand.fields, locale),
+      ...loadFormValues(group, refusedCommand.fields, locale),
       backfill: refusedCommand.backfill,
     };
     const baseUpdatedAt = 'baseUpdatedAt' in refusedCommand ? refusedCommand.baseUpdatedAt : undefined;

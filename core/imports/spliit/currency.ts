@@ -2,8 +2,8 @@ import { CURRENCIES, decimalsOf, isCurrency, symbolOf } from '@/core/money/curre
 import { ImportException } from '../errors';
 import type { SpliitFile } from './schema';
 
-/** Spliit stores these in whole units, although ISO 4217 gives them two decimals. */
-const WHOLE_UNIT_CURRENCIES = ['COP', 'HUF', 'IDR'];
+/** Spliit stores these in major units, although ISO 4217 gives them two decimals. */
+const MAJOR_UNIT_CURRENCIES = ['COP', 'HUF', 'IDR'];
 const CUSTOM_CURRENCY_DECIMALS = 2;
 const DEFAULT_CURRENCY = 'EUR';
 
@@ -27,7 +27,7 @@ export function resolveCurrency(
   if (!currencyCode) return { code, fileDecimals: CUSTOM_CURRENCY_DECIMALS, isAssumed: true };
   return {
     code,
-    fileDecimals: WHOLE_UNIT_CURRENCIES.includes(code) ? 0 : decimalsOf(code),
+    fileDecimals: MAJOR_UNIT_CURRENCIES.includes(code) ? 0 : decimalsOf(code),
     isAssumed: false,
   };
 }

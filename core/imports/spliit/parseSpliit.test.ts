@@ -83,7 +83,7 @@ test('an expense of 0 is listed as skipped', () => {
 test.each([
   ['JPY', [66, -33, -33]],
   ['HUF', [6600, -3300, -3300]],
-])('amounts in %s are whole units', (currencyCode, expected) => {
+])('amounts in %s are major units', (currencyCode, expected) => {
   expect(readNets(buildFile({}, { currencyCode }))).toEqual(expected);
 });
 

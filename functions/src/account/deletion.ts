@@ -11,7 +11,7 @@ import { changeGroup } from '../ledger/change';
 import { listParticipants } from './participants';
 import { loadUser } from './user';
 
-function anonymiseInGroup(server: Server, userId: string, groupId: string): Promise<void> {
+function anonymiseMember(server: Server, userId: string, groupId: string): Promise<void> {
   return transact(server.db, async (work) => {
     const group = await work.get<Group>(`groups/${groupId}`);
     // A closed group is erased by its own job.
@@ -37,7 +37,7 @@ async function deleteAuthUser({ auth }: Server, userId: string): Promise<void> {
 /** Every step is idempotent, so an interrupted run starts again from the first one. */
 export const eraseAccountJob = jobKind<{ userId: string }>('eraseAccount', async (server, { userId }) => {
   for (const { groupId } of await listParticipants(new Work(server.db), userId)) {
-    await anonymiseInGroup(server, userId, groupId);
+    await anonymiseMember(server, userId, groupId);
   }
   for (const feature of server.features) await feature.eraseAccount?.(server, userId);
   await deleteAuthUser(server, userId);

@@ -17,7 +17,7 @@ interface SyncScope extends Scope<User> {
 }
 
 /** Returns null unless the store confirms that `proof` belongs to an unexpired subscription. */
-async function verifyActive(
+async function verifyActivePurchase(
   { server, verifier }: SyncScope,
   proof: string,
 ): Promise<VerifiedPurchase | null> {
@@ -25,10 +25,10 @@ async function verifyActive(
   return verified && verified.expiresAt > server.now() ? verified : null;
 }
 
-/** Binds the purchase behind `proof` to the user. The commit fails if another account binds it first. */
+/** Binds the purchase that `proof` identifies to the user. The commit fails if another account binds it first. */
 async function claimPurchase(scope: SyncScope, proof: string): Promise<Result<Purchase, ProofRefusal>> {
   const { server, work, user } = scope;
-  const verified = await verifyActive(scope, proof);
+  const verified = await verifyActivePurchase(scope, proof);
   if (!verified) return fail('purchaseInvalid');
 
   const id = hashPurchaseId(verified.purchaseId);
@@ -54,7 +54,7 @@ async function claimPurchase(scope: SyncScope, proof: string): Promise<Result<Pu
 async function reverifyPurchase(scope: SyncScope, purchase: Purchase): Promise<number | null> {
   const { server, work } = scope;
   const path = getPurchasePath(purchase.id);
-  const verified = await verifyActive(scope, unseal(server.keyring(), path, purchase.sealedProof));
+  const verified = await verifyActivePurchase(scope, unseal(server.keyring(), path, purchase.sealedProof));
   if (!verified) {
     work.delete(path);
     return null;

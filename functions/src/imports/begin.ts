@@ -22,7 +22,7 @@ const STAGING_LIFETIME_MS = HOUR_MS;
 const CLEANUP_DELAY_MS = 10 * 60_000;
 export const MAX_OPEN_IMPORT_COUNT = 5;
 
-/** Refuses early if the plan has no room. The charges are discarded: publication checks again and commits them. */
+/** Refuses early if a plan limit would be exceeded. The charges are discarded: publication checks again and commits them. */
 async function checkPlan({ server, user }: Scope<User>, { expenseCount }: ImportManifest): Promise<void> {
   const dryRunScope = { server, user, work: new Work(server.db) };
   await chargePlan(dryRunScope, 'groups');

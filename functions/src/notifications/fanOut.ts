@@ -39,7 +39,7 @@ async function listDeliveries(db: Database, activity: Activity): Promise<Deliver
   const group = await work.get<Group>(`groups/${activity.groupId}`);
   if (!group) return [];
 
-  const listForRecipient = async ({ userId, participantId }: Recipient): Promise<Delivery[]> => {
+  const listRecipientDeliveries = async ({ userId, participantId }: Recipient): Promise<Delivery[]> => {
     const devices = await work.query(buildTokensQuery(userId));
     if (devices.length === 0) return [];
     const user = await work.get<User>(`users/${userId}`);
@@ -51,7 +51,7 @@ async function listDeliveries(db: Database, activity: Activity): Promise<Deliver
     return devices.map((device) => ({ device, message }));
   };
   const recipients = listRecipients(group, audience, await findActorId(work, activity));
-  return (await Promise.all(recipients.map(listForRecipient))).flat();
+  return (await Promise.all(recipients.map(listRecipientDeliveries))).flat();
 }
 
 /**

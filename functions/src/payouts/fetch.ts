@@ -12,14 +12,12 @@ export async function loadOwnPayouts(server: Server, userId: string): Promise<Ve
   return { version: user.payoutVersion ?? 0, details: unsealPayoutDetails(server, `users/${userId}`, user) };
 }
 
-export const fetchOwnPayoutsHandler = serve(fetchOwnPayouts, (server, { userId }) =>
-  loadOwnPayouts(server, userId),
-);
+export const serveOwnPayouts = serve(fetchOwnPayouts, (server, { userId }) => loadOwnPayouts(server, userId));
 
 const getDetailsPath = ({ id, userId }: Participant) =>
   userId ? `users/${userId}` : getExternalPayoutPath(id);
 
-export const fetchGroupPayoutsHandler = serve(fetchGroupPayouts, async (server, { userId }, input) => {
+export const serveGroupPayouts = serve(fetchGroupPayouts, async (server, { userId }, input) => {
   const work = new Work(server.db);
   await work.load([`users/${userId}`, `groups/${input.groupId}`]);
   await loadUser(work, userId);

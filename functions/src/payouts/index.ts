@@ -1,12 +1,12 @@
 import type { Feature } from '../feature';
 import { eraseAccountPayouts, eraseGroupPayouts, eraseUnlistedIbans } from './erase';
-import { fetchGroupPayoutsHandler, fetchOwnPayoutsHandler, loadOwnPayouts } from './fetch';
-import { saveExternalIbanHandler, saveOwnPayoutsHandler } from './save';
+import { serveGroupPayouts, serveOwnPayouts, loadOwnPayouts } from './fetch';
+import { handleSaveExternalIban, handleSaveOwnPayouts } from './save';
 import { copyVersionToNewMembers } from './versions';
 
 export const payouts: Feature = {
-  commands: [saveOwnPayoutsHandler, saveExternalIbanHandler],
-  endpoints: [fetchOwnPayoutsHandler, fetchGroupPayoutsHandler],
+  commands: [handleSaveOwnPayouts, handleSaveExternalIban],
+  endpoints: [serveOwnPayouts, serveGroupPayouts],
   consequences: [copyVersionToNewMembers, eraseUnlistedIbans],
   eraseGroup: eraseGroupPayouts,
   eraseAccount: eraseAccountPayouts,

@@ -9,7 +9,7 @@ import { loadGroupAsMember } from '../groups/membership';
 import { getExternalPayoutPath, sealIban, type ExternalPayout } from './storage';
 import { publishPayoutVersion } from './versions';
 
-export const saveOwnPayoutsHandler = obey(saveOwnPayouts, async (scope, { details }, { at }) => {
+export const handleSaveOwnPayouts = obey(saveOwnPayouts, async (scope, { details }, { at }) => {
   const { server, work, user } = scope;
   const path = `users/${user.id}`;
   const payoutVersion = getNextPayoutVersion(user.payoutVersion ?? 0, at);
@@ -21,7 +21,7 @@ export const saveOwnPayoutsHandler = obey(saveOwnPayouts, async (scope, { detail
   }
 });
 
-export const saveExternalIbanHandler = obey(saveExternalIban, async (scope, command, { at }) => {
+export const handleSaveExternalIban = obey(saveExternalIban, async (scope, command, { at }) => {
   const { server, work, user } = scope;
   const { groupId, participantId, account } = command;
   const group = await loadGroupAsMember(work, groupId, user.id);

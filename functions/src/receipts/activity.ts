@@ -23,7 +23,7 @@ function hashEventKeys(event: ActivityEvent): ActivityEvent {
 }
 
 /**
- * Replaces each `receiptKey` in new activity entries with its hash. The entries outlive the uploader's account,
+ * Replaces each `receiptKey` in new activity entries with its hash. The entries persist after account deletion,
  * and a media store's key can contain the uploader's id. The history only compares keys.
  */
 export const hashActivityKeys: Consequence = ({ work }, { activity }) => {

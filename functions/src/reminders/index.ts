@@ -17,7 +17,7 @@ interface Reminder {
   lastSentOn: Day;
 }
 
-const sendReminderHandler = serve(sendReminder, (server, { userId }, { groupId, debtorId }) =>
+const serveSendReminder = serve(sendReminder, (server, { userId }, { groupId, debtorId }) =>
   transact(server.db, async (work) => {
     const user = await loadUser(work, userId);
     const group = await loadGroupAsMember(work, groupId, userId);
@@ -38,7 +38,7 @@ const sendReminderHandler = serve(sendReminder, (server, { userId }, { groupId, 
 );
 
 export const reminders: Feature = {
-  endpoints: [sendReminderHandler],
+  endpoints: [serveSendReminder],
   eraseGroup: ({ db }, groupId) =>
     deleteAll(db, { collection: 'reminders', where: [['groupId', '==', groupId]] }),
 };

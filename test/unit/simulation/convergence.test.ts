@@ -13,7 +13,7 @@ import { createSimulation } from './setup';
 const SCHEDULE_COUNT = Number(process.env.SCHEDULES ?? 100);
 const STEPS_PER_SCHEDULE = 400;
 const MAX_RETRY_DELAY_MS = 60_000;
-/** Each round releases the commands that waited behind a parked one, so this bounds the length of such a chain. */
+/** Each round releases the commands that a parked one blocked, so this bounds the length of such a chain. */
 const RECOVERY_ROUNDS = 12;
 
 async function runRandomStep(scheduler: Scheduler, device: SimulatedDevice) {

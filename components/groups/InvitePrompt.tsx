@@ -9,7 +9,7 @@ import { listedPeople } from '@/core/people/roster';
 import type { Ledger } from '@/lib/sync/ledger';
 
 /** Prompts the only member of a group to invite others. With external people, it stops at the first expense. */
-export function InviteNudge({ ledger }: { ledger: Ledger }) {
+export function InvitePrompt({ ledger }: { ledger: Ledger }) {
   const { t } = useTranslation();
   const [isAdding, setIsAdding] = useState(false);
   const { group, expenses, complete } = ledger;
