@@ -7,7 +7,7 @@ import { addExpense, getEntryRow } from './support/expenses';
 import { expect, test } from './support/fixtures';
 import { setAirplaneMode } from './support/network';
 import { expectPaywall } from './support/paywall';
-import { button, go, sheet, tab, text } from './support/phone';
+import { button, getRadio, go, sheet, tab, text } from './support/phone';
 
 const path = '/analytics';
 
@@ -29,7 +29,6 @@ async function createFlat(world) {
 }
 
 const getRows = (page: Page, listId: string) => page.getByTestId(listId).getByTestId('entry-row');
-const getRadio = (page: Page, name: string) => page.getByRole('radio', { name });
 
 test('analytics: a slice or its legend row filters the list', async ({ world, open }) => {
   const { anna } = await createFlat(world);

@@ -1,6 +1,6 @@
 import { addDays } from '@/core/days/day';
 import { expect, test } from './support/fixtures';
-import { button, field, go, sheet, text, toast } from './support/phone';
+import { button, field, getVisibleByTestId, go, sheet, text, toast } from './support/phone';
 import { createDebt, getNet, readClipboard } from './support/settle';
 
 test('Settle all mine records every debt in one tap, and Undo restores them', async ({ world, open }) => {
@@ -44,7 +44,7 @@ test('a statement adds up to the person’s net, line by line', async ({ world, 
 
   await getNet(page, 'Anna').click();
   await expect(page.getByTestId(/^total-/)).toHaveText(['+€10.00', '−€25.00', '+€3.00', '€0.00', '−€12.00']);
-  await expect(page.getByTestId('entry-row').filter({ visible: true })).toHaveText([
+  await expect(getVisibleByTestId(page, 'entry-row')).toHaveText([
     /Anna paid you\+€3\.00.*sent\s€3\.00balance −€12\.00/,
     /Taxi\+€5\.00.*paid\s€10\.00\sshare\s€5\.00balance −€15\.00/,
     /Groceries−€20\.00.*share\s€20\.00balance −€20\.00/,

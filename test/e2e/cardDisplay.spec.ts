@@ -1,30 +1,14 @@
-import {
-  BarcodeFormat,
-  BinaryBitmap,
-  DecodeHintType,
-  HybridBinarizer,
-  MultiFormatReader,
-  RGBLuminanceSource,
-} from '@zxing/library';
 import sharp from 'sharp';
 import { sum } from '@/core/collections';
 import { FORMAT_NAMES } from '@/core/wallet/formats';
 import { createCard } from '@/dev/demo/cards';
+import { decodeBarcode } from './support/barcodes';
 import { expect, test } from './support/fixtures';
-import { button, go } from './support/phone';
+import { button, go, setVisibility } from './support/phone';
 import { getCodeSymbol } from './support/wallet';
 
 const VIEWPORT = { width: 360, height: 740 };
 const AREA_BELOW_HEADER = { ...VIEWPORT, x: 0, y: 70 };
-
-const ZXING_FORMATS = {
-  ean13: BarcodeFormat.EAN_13,
-  ean8: BarcodeFormat.EAN_8,
-  upca: BarcodeFormat.UPC_A,
-  code128: BarcodeFormat.CODE_128,
-  code39: BarcodeFormat.CODE_39,
-  qr: BarcodeFormat.QR_CODE,
-};
 
 const CARDS = [
   { format: 'ean13', code: '4006381333931' },
@@ -37,15 +21,6 @@ const CARDS = [
   { format: 'code128', code: 'Member-0/abc'.repeat(4), isRotated: true },
   { format: 'code39', code: '6341-AB7'.repeat(4), isRotated: true },
 ];
-
-async function decodeImage(image: Buffer, format: string): Promise<string> {
-  const { data, info } = await sharp(image).greyscale().raw().toBuffer({ resolveWithObject: true });
-  const source = new RGBLuminanceSource(new Uint8ClampedArray(data), info.width, info.height);
-  const hints = new Map([[DecodeHintType.POSSIBLE_FORMATS, [ZXING_FORMATS[format]]]]);
-  // By default ZXing skips too many rows to find the finder patterns of a dense QR code.
-  if (format === 'qr') hints.set(DecodeHintType.TRY_HARDER, true);
-  return new MultiFormatReader().decode(new BinaryBitmap(new HybridBinarizer(source)), hints).getText();
-}
 
 /** Returns the luminance range of the middle pixel row of `image`, and its narrower light margin in modules. */
 async function measureScanLine(image: Buffer) {
@@ -83,7 +58,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
         const image = await sharp(screenshot)
           .rotate(isRotated ? -90 : 0)
           .toBuffer();
-        expect(await decodeImage(image, format)).toBe(code);
+        expect(await decodeBarcode(image, format)).toBe(code);
 
         const { luminanceRange, quietZoneModules } = await measureScanLine(image);
         expect(luminanceRange).toEqual([0, 255]);
@@ -98,16 +73,11 @@ test('checkout mode is enabled only while a card is displayed in the foreground'
   const owner = await world.person('Ada');
   const page = await open(owner, { path: `/cards/${await createCard(owner)}` });
   const isCheckoutMode = () => page.evaluate(() => window.quotino.isCheckoutMode);
-  const setVisibility = (visibility) =>
-    page.evaluate((value) => {
-      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-      document.dispatchEvent(new Event('visibilitychange'));
-    }, visibility);
 
   await expect.poll(isCheckoutMode).toBe(true);
-  await setVisibility('hidden');
+  await setVisibility(page, 'hidden');
   await expect.poll(isCheckoutMode).toBe(false);
-  await setVisibility('visible');
+  await setVisibility(page, 'visible');
   await expect.poll(isCheckoutMode).toBe(true);
   await button(page, 'Close').click();
   await expect.poll(isCheckoutMode).toBe(false);

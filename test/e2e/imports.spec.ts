@@ -10,9 +10,7 @@ import { expect, test } from './support/fixtures';
 import { acceptClaim, getGroupBalance, joinGroup, waitForGroupScreen } from './support/groups';
 import { interceptEndpoint, pickFile } from './support/imports';
 import { tolerate } from './support/network';
-import { button, heading, text } from './support/phone';
-
-const getRadio = (page, name) => page.getByRole('radio', { name });
+import { button, getRadio, heading, text } from './support/phone';
 
 async function importAndOpenGroup(page) {
   await button(page, 'Import').click();

@@ -10,8 +10,8 @@ import {
   leaveGroup,
   readInviteCode,
 } from './support/groups';
-import { button, field, heading, tab, text } from './support/phone';
-import { getMethodRadio, getNet } from './support/settle';
+import { button, field, getRadio, heading, tab, text } from './support/phone';
+import { getNet } from './support/settle';
 
 async function expectNets(page, expectedNets: Record<string, string>) {
   for (const [name, net] of Object.entries(expectedNets)) await expect(getNet(page, name)).toHaveText(net);
@@ -20,7 +20,7 @@ async function expectNets(page, expectedNets: Record<string, string>) {
 async function payInCash(page, debtLabel: string, partialAmount?: string) {
   await button(page, new RegExp(`^Settle: ${debtLabel}`)).click();
   if (partialAmount) await field(page, 'Amount').fill(partialAmount);
-  await getMethodRadio(page, 'Cash').click();
+  await getRadio(page, 'Cash').click();
   await button(page, 'Mark as paid').click();
 }
 

@@ -2,16 +2,19 @@ import { TEST_PASSWORD } from '@/dev/demo/people';
 import { expectSignedIn, openEmailLink, submitSignIn } from './support/auth';
 import { expect, test } from './support/fixtures';
 import { setAirplaneMode, tolerate } from './support/network';
-import { button, field, heading, rawStorage, setSwitches, sheet, tab, text, toast } from './support/phone';
-
-const getRadio = (page, name) => page.getByRole('radio', { name });
-
-/** Sets the document's visibility, from which `AppState` is derived in a browser. */
-const setVisibility = (page, visibilityState) =>
-  page.evaluate((value) => {
-    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-    document.dispatchEvent(new Event('visibilitychange'));
-  }, visibilityState);
+import {
+  button,
+  field,
+  getRadio,
+  heading,
+  rawStorage,
+  setSwitches,
+  setVisibility,
+  sheet,
+  tab,
+  text,
+  toast,
+} from './support/phone';
 
 /** Runs `trigger` and answers the biometric prompt that it opens. */
 async function answerPrompt(page, answer: 'accept' | 'dismiss', trigger) {

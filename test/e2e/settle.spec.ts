@@ -1,16 +1,9 @@
-import { BinaryBitmap, HybridBinarizer, QRCodeReader, RGBLuminanceSource } from '@zxing/library';
-import sharp from 'sharp';
 import { buildOwnPayoutsCommand, SAMPLE_IBANS } from '@/dev/demo/payouts';
+import { decodeBarcode } from './support/barcodes';
 import { expect, test } from './support/fixtures';
 import { setAirplaneMode } from './support/network';
-import { button, field, go, heading, rawStorage, setSwitches, sheet, text } from './support/phone';
-import { createDebt, getMethodRadio, getNet, getSettlePath, stubExternalLinks } from './support/settle';
-
-async function decodeQrCode(image: Buffer) {
-  const { data, info } = await sharp(image).greyscale().raw().toBuffer({ resolveWithObject: true });
-  const source = new RGBLuminanceSource(new Uint8ClampedArray(data), info.width, info.height);
-  return new QRCodeReader().decode(new BinaryBitmap(new HybridBinarizer(source))).getText();
-}
+import { button, field, getRadio, go, heading, rawStorage, setSwitches, sheet, text } from './support/phone';
+import { createDebt, getNet, getSettlePath, stubExternalLinks } from './support/settle';
 
 test('a partial payment by PayPal is recorded only when the payer confirms it', async ({ world, open }) => {
   const { anna, bruno, group } = await createDebt(world);
@@ -27,7 +20,7 @@ test('a partial payment by PayPal is recorded only when the payer confirms it', 
   });
 
   await test.step('an app without a handle is disabled with the reason', async () => {
-    await expect(getMethodRadio(page, 'Revolut Bruno hasn’t added it')).toBeDisabled();
+    await expect(getRadio(page, 'Revolut Bruno hasn’t added it')).toBeDisabled();
   });
 
   await test.step('opening the link records nothing', async () => {
@@ -116,10 +109,10 @@ test('details saved in Settings let a fellow member settle by bank transfer whil
   await test.step('after an offline restart, the QR code holds the transfer', async () => {
     await setAirplaneMode(page, true);
     await page.reload();
-    await getMethodRadio(page, 'Bank transfer').click();
+    await getRadio(page, 'Bank transfer').click();
     await button(page, 'QR code').click();
     const image = await page.getByRole('img', { name: 'SEPA QR code' }).screenshot();
-    expect(await decodeQrCode(image)).toBe(
+    expect(await decodeBarcode(image, 'qr')).toBe(
       `BCD\n002\n1\nSCT\n\nBruno Neri\n${SAMPLE_IBANS.DE}\nEUR20.00\n\n\nQuotino - Flat`,
     );
   });

@@ -1,8 +1,8 @@
 import { buildOwnPayoutsCommand, SAMPLE_IBANS } from '@/dev/demo/payouts';
 import { expect, test } from './support/fixtures';
 import { enableNotifications, getNotification, listReceivedPushes } from './support/notifications';
-import { button, field, go, heading, text } from './support/phone';
-import { createDebt, getMethodRadio, getNet, readClipboard } from './support/settle';
+import { button, field, getRadio, go, heading, text } from './support/phone';
+import { createDebt, getNet, readClipboard } from './support/settle';
 
 test('check 8: A settles 20.00 with B by IBAN, both balances are 0 and B is notified', async ({
   world,
@@ -26,7 +26,7 @@ test('check 8: A settles 20.00 with B by IBAN, both balances are 0 and B is noti
   });
 
   await test.step('she copies his IBAN and marks the debt as paid', async () => {
-    await getMethodRadio(annaPage, 'Bank transfer').click();
+    await getRadio(annaPage, 'Bank transfer').click();
     await expect(text(annaPage, 'DE89 3704 0044 0532 0130 00')).toBeVisible();
     await button(annaPage, 'Copy IBAN').click();
     await expect.poll(() => readClipboard(annaPage)).toBe(SAMPLE_IBANS.DE);

@@ -1,12 +1,11 @@
 import { CALLABLE_NAME } from '@/core/api/endpoint';
 import { SubscriptionScenario } from '@/dev/scenario/subscriptions';
 import { expect, test } from './support/fixtures';
-import { button, field, go, text } from './support/phone';
+import { button, field, getVisibleByTestId, go, text } from './support/phone';
 import {
   confirmSubscriptionAction,
   getParticipantCheckbox,
   getSubscriptionCard,
-  getVisibleByTestId,
   saveSubscriptionForm,
 } from './support/subscriptions';
 

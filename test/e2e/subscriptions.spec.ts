@@ -5,12 +5,11 @@ import { SubscriptionScenario } from '@/dev/scenario/subscriptions';
 import { subscriptionFunctions } from '@/functions/src/subscriptions/triggers';
 import { expect, test } from './support/fixtures';
 import { setAirplaneMode } from './support/network';
-import { button, field, go, heading, tab, text } from './support/phone';
+import { button, field, getVisibleByTestId, go, heading, tab, text } from './support/phone';
 import {
   confirmSubscriptionAction,
   getParticipantCheckbox,
   getSubscriptionCard,
-  getVisibleByTestId,
   saveSubscriptionForm,
   selectDay,
 } from './support/subscriptions';

@@ -6,17 +6,12 @@ import { createCard } from '@/dev/demo/cards';
 import { directoryMediaAdmin } from '@/dev/functions/mediaDirectory';
 import { newId, unwrap } from '@/dev/scenario/person';
 import { runJob, sweepJobs } from '@/functions/src/jobs/jobs';
+import { readAllDocuments } from '../support/documents';
 import { createMemoryWorld } from '../support/memoryWorld';
 import { createUniquePerson, findTraces, populateAccount, purchases } from '../support/privacyFixtures';
 import { testWorld } from '../support/world';
 
 const emulatedWorld = testWorld({ purchases });
-
-async function readFirestore() {
-  const collections = await emulatedWorld.firestore.listCollections();
-  const snapshots = await Promise.all(collections.map((collection) => collection.get()));
-  return snapshots.flatMap(({ docs }) => docs.map((doc) => ({ path: doc.ref.path, data: doc.data() })));
-}
 
 const readMediaDirectory = () =>
   readdirSync(process.env.QUOTINO_MEDIA_FOLDER).map((fileName) => ({
@@ -25,7 +20,7 @@ const readMediaDirectory = () =>
   }));
 
 const findStoredTraces = async (identifiers) =>
-  findTraces([...(await readFirestore()), ...readMediaDirectory()], identifiers);
+  findTraces([...(await readAllDocuments(emulatedWorld)), ...readMediaDirectory()], identifiers);
 
 async function createSoleMember(world) {
   const person = await createUniquePerson(world);

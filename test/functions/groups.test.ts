@@ -1,27 +1,16 @@
 import { newId } from '@/dev/scenario/person';
 import { runJob } from '@/functions/src/jobs/jobs';
-import { createGroupFixture } from '../support/groups';
+import { buildCreateGroupCommand, createGroupFixture, GROUP_FIELDS } from '../support/groups';
 import { refusal, testWorld } from '../support/world';
 
 const world = testWorld();
-const FIELDS = { name: 'Lisbon', icon: '✈️', currency: 'EUR' };
-
-const buildCreateCommand = (overrides = {}) => ({
-  type: 'group.create',
-  groupId: newId(),
-  participantId: newId(),
-  timeZone: 'Europe/Lisbon',
-  fields: FIELDS,
-  externals: [],
-  ...overrides,
-});
 
 const buildExternals = (count: number) =>
   Array.from({ length: count }, (_, index) => ({ id: newId(), name: `Guest ${index}` }));
 
 describe('the creator’s commands', () => {
   const COMMAND_BUILDERS = {
-    'group.edit': () => ({ fields: FIELDS }),
+    'group.edit': () => ({ fields: GROUP_FIELDS }),
     'group.renewCode': () => ({}),
     'group.delete': () => ({}),
     'person.add': () => ({ participantId: newId(), name: 'Zoe' }),
@@ -63,10 +52,10 @@ describe('group.create', () => {
   });
 
   test('stores the group with its creator first and an invite code', async () => {
-    const command = buildCreateCommand({ externals: buildExternals(1) });
+    const command = buildCreateGroupCommand({ externals: buildExternals(1) });
     await anna.run(command);
     expect(await world.get(`groups/${command.groupId}`)).toMatchObject({
-      ...FIELDS,
+      ...GROUP_FIELDS,
       creatorId: anna.userId,
       memberIds: [anna.userId],
       inviteCode: expect.stringMatching(/^[A-Z0-9]{8}$/),
@@ -79,23 +68,23 @@ describe('group.create', () => {
     ['a name of 41 characters', { name: 'x'.repeat(41) }],
     ['an unknown currency', { currency: 'ABC' }],
   ])('refuses %s', async (_, patch) => {
-    expect(await anna.send(buildCreateCommand({ fields: { ...FIELDS, ...patch } }))).toEqual(
+    expect(await anna.send(buildCreateGroupCommand({ fields: { ...GROUP_FIELDS, ...patch } }))).toEqual(
       refusal('invalid'),
     );
   });
 
   test('refuses a second group on the free plan', async () => {
-    await anna.run(buildCreateCommand());
-    expect(await anna.send(buildCreateCommand())).toEqual(refusal('planLimit', 'groups'));
+    await anna.run(buildCreateGroupCommand());
+    expect(await anna.send(buildCreateGroupCommand())).toEqual(refusal('planLimit', 'groups'));
   });
 
   test('refuses the id of an existing group', async () => {
     const group = await world.group(await world.person('Ben'));
-    expect(await anna.send(buildCreateCommand({ groupId: group.id }))).toEqual(refusal('alreadyExists'));
+    expect(await anna.send(buildCreateGroupCommand({ groupId: group.id }))).toEqual(refusal('alreadyExists'));
   });
 
   test('a group of 200 refuses a 201st person', async () => {
-    const command = buildCreateCommand({ externals: buildExternals(199) });
+    const command = buildCreateGroupCommand({ externals: buildExternals(199) });
     await anna.run(command);
     const result = await anna.send({
       type: 'person.add',
@@ -110,7 +99,7 @@ describe('group.create', () => {
 describe('group.edit', () => {
   test('changes the name, icon and currency of a group without entries', async () => {
     const { creator, group, groupId } = await createGroupFixture(world);
-    const fields = { ...FIELDS, currency: 'CHF' };
+    const fields = { ...GROUP_FIELDS, currency: 'CHF' };
     await creator.run({ type: 'group.edit', groupId, fields });
     expect(await group.read()).toMatchObject(fields);
   });
@@ -121,7 +110,7 @@ describe('group.edit', () => {
     const result = await creator.send({
       type: 'group.edit',
       groupId,
-      fields: { ...FIELDS, currency: 'CHF' },
+      fields: { ...GROUP_FIELDS, currency: 'CHF' },
     });
     expect(result).toEqual(refusal('currencyFixed'));
   });

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@/core/days/day';
 import { joinGroup, previewInvite } from '@/core/groups/invites';
 import { groups } from '@/functions/src/groups';
 import { getAttemptsPath, resolveInviteCode } from '@/functions/src/groups/inviteAttempts';
@@ -6,7 +7,6 @@ import { refusal, testWorld } from '../support/world';
 const world = testWorld();
 /** Well-formed, but outside the alphabet of generated codes. */
 const WRONG_CODE = '00000000';
-const HOUR_MS = 3_600_000;
 let anna, ben, group, code;
 
 beforeEach(async () => {

@@ -3,6 +3,7 @@ import { fetchOwnPayouts } from '@/core/payouts/api';
 import { EMPTY_PAYOUT_DETAILS } from '@/core/payouts/details';
 import { buildExternalIbanCommand, buildOwnPayoutsCommand, SAMPLE_IBANS } from '@/dev/demo/payouts';
 import { payouts } from '@/functions/src/payouts';
+import { readAllDocuments } from '../support/documents';
 import { createFlat } from '../support/payoutsFixtures';
 import { refusal, testWorld } from '../support/world';
 
@@ -14,15 +15,6 @@ const SAVE_COMMAND = buildOwnPayoutsCommand({ iban: IBAN, revolutHandle: 'anna' 
 
 afterEach(() => jest.restoreAllMocks());
 
-async function dumpFirestore() {
-  const snapshots = await Promise.all(
-    (await world.firestore.listCollections()).map((collection) => collection.get()),
-  );
-  return JSON.stringify(
-    snapshots.flatMap(({ docs }) => docs.map((document) => [document.ref.path, document.data()])),
-  );
-}
-
 test('no document contains a plaintext IBAN, after accepted and refused commands', async () => {
   const { creator, member, group } = await createFlat(world);
   await creator.run(SAVE_COMMAND);
@@ -30,7 +22,7 @@ test('no document contains a plaintext IBAN, after accepted and refused commands
   await member.send(buildExternalIbanCommand(group, 'Pablo', IBAN));
   await group.pay(member, member, creator, 100);
 
-  const dump = await dumpFirestore();
+  const dump = JSON.stringify(await readAllDocuments(world));
   for (const collection of ['users', 'externalPayouts', 'commandLog', 'activity'])
     expect(dump).toContain(`"${collection}/`);
   expect(dump).not.toContain(IBAN.slice(4));

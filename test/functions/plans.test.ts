@@ -6,6 +6,7 @@ import { fieldsOf } from '@/core/model/expense';
 import { createCard, DEFAULT_CARD_FIELDS } from '@/dev/demo/cards';
 import { newId } from '@/dev/scenario/person';
 import { SubscriptionScenario } from '@/dev/scenario/subscriptions';
+import { buildCreateGroupCommand } from '@/test/support/groups';
 import { readExpenseCount, readPlanStatus, setExpenseCount } from '@/test/support/plans';
 import { refusal, testWorld } from '@/test/support/world';
 
@@ -26,14 +27,6 @@ const buildExpenseCommand = (type, { id, updatedAt }) => ({
   expenseId: id,
   baseUpdatedAt: updatedAt,
 });
-const buildCreateGroup = () => ({
-  type: 'group.create',
-  groupId: newId(),
-  fields: { name: 'Trip', icon: '🏠', currency: 'EUR' },
-  timeZone: 'Europe/Rome',
-  participantId: newId(),
-  externals: [],
-});
 const sendExpense = (person, fields?) => person.send(buildAddExpense(person, fields));
 const patchUser = (person, fields) => world.patch(`users/${person.userId}`, fields);
 
@@ -53,7 +46,7 @@ test('ten parallel saves at 28 expenses let exactly two through', async () => {
 
 test('only one of five parallel groups is created on the free plan', async () => {
   const cleo = await world.person('Cleo');
-  const results = await Promise.all(Array.from({ length: 5 }, () => cleo.send(buildCreateGroup())));
+  const results = await Promise.all(Array.from({ length: 5 }, () => cleo.send(buildCreateGroupCommand())));
   expect(results.filter(({ ok }) => !ok)).toEqual(Array(4).fill(refusal('planLimit', 'groups')));
 });
 
@@ -140,7 +133,7 @@ describe('after a downgrade with every limit exceeded', () => {
   });
 
   test.each([
-    ['groups', buildCreateGroup],
+    ['groups', buildCreateGroupCommand],
     ['expenses', () => buildAddExpense(anna)],
     ['subscriptions', () => subscriptions.buildAddCommand(anna)],
     ['cards', () => ({ type: 'card.add', cardId: newId(), fields: DEFAULT_CARD_FIELDS })],

@@ -2,7 +2,7 @@ import { addDays } from '@/core/days/day';
 import { SubscriptionScenario } from '@/dev/scenario/subscriptions';
 import { getActivityEntry, getSuggestionCard } from '../e2e/support/activity';
 import { getPrimer } from '../e2e/support/notifications';
-import { button, go, heading, toast } from '../e2e/support/phone';
+import { button, go, heading, scrollToElement, toast } from '../e2e/support/phone';
 import {
   buildEditProposal,
   buildProposal,
@@ -38,12 +38,10 @@ async function createHistory(world) {
   return { giulia, marco, lea, flat, dinner, rent };
 }
 
-const scrollToTop = (locator) => locator.evaluate((element) => element.scrollIntoView());
-
 tour('activity', async ({ world, open, shot, t }) => {
   const { giulia, marco, lea, flat, dinner, rent } = await createHistory(world);
   const page = await open(giulia);
-  await scrollToTop(getPrimer(page));
+  await scrollToElement(getPrimer(page));
   await button(page, new RegExp(`^${t('activity.title')}, `)).waitFor({ state: 'attached' });
   await shot(page, 'primer');
 
@@ -74,11 +72,11 @@ tour('activity', async ({ world, open, shot, t }) => {
   await go(page, `/groups/${flat.id}/expenses/${rent.id}`);
   await getActivityEntry(page).nth(2).waitFor();
   await shot(page, 'outdated');
-  await scrollToTop(heading(page, t('activity.history')));
+  await scrollToElement(heading(page, t('activity.history')));
   await shot(page, 'history');
 
   await go(page, '/settings');
-  await scrollToTop(heading(page, t('push.title')));
+  await scrollToElement(heading(page, t('push.title')));
   await shot(page, 'notifications-off');
   await page.evaluate(() => window.quotino.notifier.setPromptAnswer('denied'));
   await button(page, t('push.enable')).click();

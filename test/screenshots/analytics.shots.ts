@@ -1,12 +1,11 @@
 import { addDays } from '@/core/days/day';
 import { SubscriptionScenario } from '@/dev/scenario/subscriptions';
 import { getTotal, stallHistory, tapDonut } from '../e2e/support/analytics';
-import { button, heading, sheet, tab, text } from '../e2e/support/phone';
+import { button, heading, scrollToElement, sheet, tab, text } from '../e2e/support/phone';
 import { tour } from './capture';
 
 const path = '/analytics';
-const scrollToHeading = (page, name: string) =>
-  heading(page, name).evaluate((element) => element.scrollIntoView());
+const scrollToHeading = (page, name: string) => scrollToElement(heading(page, name));
 
 tour('analytics', async ({ world, open, shot, t }) => {
   const giulia = await world.person('Giulia', { pro: true });

@@ -1,6 +1,6 @@
 import { TEST_PASSWORD } from '@/dev/demo/people';
 import { createEmailAddress } from '../e2e/support/auth';
-import { button, field, go, heading, setSwitches, text, toast } from '../e2e/support/phone';
+import { button, field, go, heading, scrollToElement, setSwitches, text, toast } from '../e2e/support/phone';
 import { tour } from './capture';
 
 tour('privacy', async ({ world, open, shot, t }) => {
@@ -17,7 +17,7 @@ tour('privacy', async ({ world, open, shot, t }) => {
   await trip.addExpense(marco, { amountMinor: 2_469_134 });
 
   const page = await open(giulia, { path: '/settings' });
-  const scrollToSection = (key) => heading(page, t(key)).evaluate((element) => element.scrollIntoView());
+  const scrollToSection = (key) => scrollToElement(heading(page, t(key)));
   await scrollToSection('privacy.title');
   await shot(page, 'settings');
 

@@ -1,6 +1,6 @@
 import { buildOwnPayoutsCommand, SAMPLE_IBANS } from '@/dev/demo/payouts';
-import { button, field, go, sheet, text } from '../e2e/support/phone';
-import { getMethodRadio, getSettlePath, stubExternalLinks } from '../e2e/support/settle';
+import { button, field, getRadio, getVisibleByTestId, go, sheet, text } from '../e2e/support/phone';
+import { getSettlePath, stubExternalLinks } from '../e2e/support/settle';
 import { tour } from './capture';
 
 async function createFlat(world) {
@@ -45,7 +45,7 @@ tour('balances', async ({ world, open, shot, t }) => {
   await page.getByTestId('net-Giulia').click();
   await page.getByTestId('total-net').waitFor();
   await shot(page, 'statement');
-  await page.getByTestId('entry-row').filter({ visible: true }).last().scrollIntoViewIfNeeded();
+  await getVisibleByTestId(page, 'entry-row').last().scrollIntoViewIfNeeded();
   await shot(page, 'statement-lines');
   await go(page, `${groupPath}/payments/${paymentId}`);
   await shot(page, 'payment');
@@ -75,7 +75,7 @@ tour('settle', async ({ world, open, shot, t }) => {
   await text(page, '@marcoferri').waitFor();
   await shot(page, 'methods');
   await field(page, t('common.amount')).fill('50');
-  await getMethodRadio(page, t('common.method.iban')).click();
+  await getRadio(page, t('common.method.iban')).click();
   await page.waitForTimeout(500);
   await shot(page, 'iban');
   await button(page, t('settle.qr.show')).click();

@@ -1,11 +1,9 @@
 import { addDays, addMonths, dayInMonth, monthOf } from '@/core/days/day';
 import { seedSubscriptions } from '@/dev/demo/subscriptions';
 import { SubscriptionScenario } from '@/dev/scenario/subscriptions';
-import { button, field, go, heading, tab, text } from '../e2e/support/phone';
+import { button, field, go, heading, scrollToElement, tab, text } from '../e2e/support/phone';
 import { confirmSubscriptionAction, getSubscriptionCard, selectDay } from '../e2e/support/subscriptions';
 import { tour } from './capture';
-
-const scrollToTop = (locator) => locator.evaluate((element) => element.scrollIntoView());
 
 tour('subscriptions', async ({ world, open, shot, t }) => {
   const [giulia, marco, lea] = await Promise.all(
@@ -31,7 +29,7 @@ tour('subscriptions', async ({ world, open, shot, t }) => {
 
   await getSubscriptionCard(page, 'Spotify').click();
   await shot(page, 'detail');
-  await scrollToTop(heading(page, t('subscriptions.detail.history')));
+  await scrollToElement(heading(page, t('subscriptions.detail.history')));
   await shot(page, 'detail-history');
   await button(page, t('subscriptions.actions.leave.label')).click();
   await shot(page, 'leave');
@@ -41,7 +39,7 @@ tour('subscriptions', async ({ world, open, shot, t }) => {
   await tab(page, t('subscriptions.filter.paused', { total: 1 })).click();
   await getSubscriptionCard(page, 'DAZN').click();
   await shot(page, 'paused');
-  await scrollToTop(heading(page, t('subscriptions.prices.title')));
+  await scrollToElement(heading(page, t('subscriptions.prices.title')));
   await shot(page, 'manage');
   await button(page, t('subscriptions.actions.delete.label')).click();
   await shot(page, 'delete');
@@ -50,7 +48,7 @@ tour('subscriptions', async ({ world, open, shot, t }) => {
   await go(page, `/groups/${flat.id}?tab=subscriptions`);
   await getSubscriptionCard(page, 'Spotify').waitFor();
   await shot(page, 'group');
-  await scrollToTop(heading(page, t('subscriptions.perPerson')));
+  await scrollToElement(heading(page, t('subscriptions.perPerson')));
   await shot(page, 'group-people');
 
   await getSubscriptionCard(page, 'Netflix').click();
@@ -64,7 +62,7 @@ tour('subscriptions', async ({ world, open, shot, t }) => {
   await button(page, t('common.edit')).click();
   await field(page, t('common.amount')).fill('150');
   await tab(page, t('subscriptions.cycle.yearly')).click();
-  await scrollToTop(heading(page, t('subscriptions.dueDays.title')));
+  await scrollToElement(heading(page, t('subscriptions.dueDays.title')));
   await shot(page, 'edit');
   await button(page, t('subscriptions.form.save')).click();
 
@@ -85,7 +83,7 @@ tour('subscriptions', async ({ world, open, shot, t }) => {
   await go(page, '/subscriptions');
   await tab(page, t('subscriptions.filter.active', { total: 5 })).click();
   await page.getByRole('checkbox', { name: 'GBP' }).click();
-  await scrollToTop(heading(page, 'Wednesday evening five-a-side football'));
+  await scrollToElement(heading(page, 'Wednesday evening five-a-side football'));
   await shot(page, 'long-values');
   await getSubscriptionCard(page, 'Pitch hire').click();
   await shot(page, 'long-detail');
@@ -109,7 +107,7 @@ tour('subscription-form', async ({ world, open, shot, t, locale }) => {
   await text(page, t('subscriptions.form.startDate')).click();
   await button(page, t('common.previousMonth')).click();
   await selectDay(page, lastMonthEnd, locale);
-  await scrollToTop(heading(page, t('subscriptions.backfill.title')));
+  await scrollToElement(heading(page, t('subscriptions.backfill.title')));
   await shot(page, 'past-start');
 
   await button(page, t('subscriptions.form.nobody')).click();

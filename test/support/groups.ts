@@ -1,4 +1,5 @@
 import { buildNoticesQuery } from '@/core/groups/notices';
+import { newId } from '@/dev/scenario/person';
 
 /** Creates a group of `creator` (Anna), `member` (Ben), `secondMember` (Cleo) and the external Pablo, and an `outsider`. */
 export async function createGroupFixture(world) {
@@ -22,3 +23,15 @@ export async function createGroupFixture(world) {
     readNotices: (person) => world.query(buildNoticesQuery(person.userId)),
   };
 }
+
+export const GROUP_FIELDS = { name: 'Lisbon', icon: '✈️', currency: 'EUR' };
+
+export const buildCreateGroupCommand = (overrides = {}) => ({
+  type: 'group.create',
+  groupId: newId(),
+  participantId: newId(),
+  timeZone: 'Europe/Lisbon',
+  fields: GROUP_FIELDS,
+  externals: [],
+  ...overrides,
+});

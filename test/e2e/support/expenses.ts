@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import type { World } from '@/dev/scenario/world';
-import { button, field, sheet, tab } from './phone';
+import { button, field, getVisibleByTestId, sheet, tab } from './phone';
 
 export interface ExpenseInput {
   amount?: string;
@@ -25,8 +25,7 @@ export const getEntryRow = (page: Page, title: string | RegExp = /./) =>
   page.getByTestId('entry-row').filter({ visible: true, hasText: title });
 
 /** Locates a person's share in the form's preview or on the detail screen. */
-export const getShare = (page: Page, name: string) =>
-  page.getByTestId(`share-${name}`).filter({ visible: true });
+export const getShare = (page: Page, name: string) => getVisibleByTestId(page, `share-${name}`);
 
 export const getPersonCheckbox = (page: Page, label: string) =>
   page.getByRole('checkbox', { name: new RegExp(`^${label}`) });

@@ -1,14 +1,12 @@
 import { expect, type Page } from '@playwright/test';
-import { button, field, go, sheet, tab } from './phone';
-
-const getVisible = (page: Page, testId: string) => page.getByTestId(testId).filter({ visible: true });
+import { button, field, getVisibleByTestId, go, sheet, tab } from './phone';
 
 /** The group's row on Home. */
-export const getGroupRow = (page: Page, name: string) => getVisible(page, `group-${name}`);
+export const getGroupRow = (page: Page, name: string) => getVisibleByTestId(page, `group-${name}`);
 /** The person's row in Group settings. */
-export const getPersonRow = (page: Page, name: string) => getVisible(page, `person-${name}`);
+export const getPersonRow = (page: Page, name: string) => getVisibleByTestId(page, `person-${name}`);
 /** The user's balance in the header of Group detail, such as `You are owed€6.66`. */
-export const getGroupBalance = (page: Page) => getVisible(page, 'group-balance');
+export const getGroupBalance = (page: Page) => getVisibleByTestId(page, 'group-balance');
 
 /** Waits for Group detail and returns the group's id. */
 export async function waitForGroupScreen(page: Page): Promise<string> {
@@ -48,7 +46,7 @@ export async function createGroup(page: Page, { name, icon, currency, externals 
 /** Opens the invite screen, reads the code and goes back. */
 export async function readInviteCode(page: Page, groupId: string): Promise<string> {
   await go(page, `/groups/${groupId}/invite`);
-  const code = await getVisible(page, 'invite-code').textContent();
+  const code = await getVisibleByTestId(page, 'invite-code').textContent();
   await button(page, 'Back').click();
   return code.replace(' ', '');
 }

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 // Screens lower in the stack stay in the page, hidden, so every locator here asks for what is visible.
 const visible = { visible: true };
@@ -13,6 +13,18 @@ export const heading = (page: Page, name: string | RegExp) =>
   page.getByRole('heading', { name, exact: true });
 export const sheet = (page: Page) => page.getByRole('dialog');
 export const toast = (page: Page) => page.getByTestId('toast');
+export const getRadio = (page: Page, name: string | RegExp) => page.getByRole('radio', { name });
+export const getVisibleByTestId = (page: Page, testId: string) => page.getByTestId(testId).filter(visible);
+
+export const scrollToElement = (locator: Locator) => locator.evaluate((element) => element.scrollIntoView());
+
+/** Moves the app to the background (`hidden`) or back to the foreground (`visible`). */
+export /** Sets the document's visibility, from which `AppState` is derived in a browser. */
+const setVisibility = (page: Page, visibilityState: 'hidden' | 'visible') =>
+  page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, visibilityState);
 
 /** Opens a route without restarting the app. */
 export const go = (page: Page, path: string) =>

@@ -1,12 +1,11 @@
 import type { Page } from '@playwright/test';
 import type { ScenarioGroup, Who } from '@/dev/scenario/group';
+import { getVisibleByTestId } from './phone';
 
 export const getSettlePath = (group: ScenarioGroup, payer: Who, payee: Who) =>
   `/groups/${group.id}/settle?from=${group.idOf(payer)}&to=${group.idOf(payee)}`;
 
-export const getNet = (page: Page, name: string) => page.getByTestId(`net-${name}`).filter({ visible: true });
-
-export const getMethodRadio = (page: Page, name: string) => page.getByRole('radio', { name });
+export const getNet = (page: Page, name: string) => getVisibleByTestId(page, `net-${name}`);
 
 /** Records the URLs that the app opens instead of loading them. Returns a function that lists them. */
 export async function stubExternalLinks(page: Page) {

@@ -1,9 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { formatDay } from '@/core/days/format';
-import { button, sheet } from './phone';
-
-export const getVisibleByTestId = (page: Page, testId: string) =>
-  page.getByTestId(testId).filter({ visible: true });
+import { button, getVisibleByTestId, sheet } from './phone';
 
 export const getSubscriptionCard = (page: Page, name: string) =>
   getVisibleByTestId(page, 'subscription-card').filter({ hasText: name }).first();

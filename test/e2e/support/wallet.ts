@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
+import { getVisibleByTestId } from './phone';
 
-export const getCardTiles = (page: Page) => page.getByTestId('card-tile').filter({ visible: true });
+export const getCardTiles = (page: Page) => getVisibleByTestId(page, 'card-tile');
 
 export const getCardTile = (page: Page, storeName: string) =>
   getCardTiles(page).filter({ hasText: storeName });
