@@ -6,6 +6,7 @@ import { openSettleUp } from '@/components/settle/routes';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { FittedAmount } from '@/components/ui/FittedAmount';
 import { IconTile } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -56,14 +57,14 @@ function DebtRow({ ledger, transfer }: { ledger: Ledger; transfer: Transfer }) {
   const { group } = ledger;
   const { to, amountMinor } = transfer;
   const name = people.name(to);
-  // `Row` truncates its title, which would hide the amount after a long name.
   return (
     <View className="flex-row items-center gap-3 px-3.5 py-2.5">
       <Avatar person={people.get(to)} />
       <View className="flex-1">
-        <Text variant="row">
-          {t('home.debt', { name, amount: format.money(amountMinor, group.currency) })}
+        <Text variant="row" numberOfLines={2}>
+          {t('home.debt', { name })}
         </Text>
+        <FittedAmount amount={format.money(amountMinor, group.currency)} preferredSize={17} ink="bad" />
         <Text variant="caption" ink="muted" numberOfLines={1}>
           {group.name}
         </Text>

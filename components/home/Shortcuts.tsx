@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GroupSheet } from '@/components/common/pickers';
 import { usePlanGate } from '@/components/common/useOutcome';
+import { useReceiptGate } from '@/components/receipts/useReceiptGate';
 import { IconTile, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/components/ui/tones';
@@ -11,25 +12,40 @@ import { Touch } from '@/components/ui/Touch';
 import type { Ledger } from '@/lib/sync/ledger';
 import { useOpenNewGroup } from './useOpenNewGroup';
 
-const openExpenseForm = (groupId: string) => router.push(`/groups/${groupId}/expenses/new`);
+type ExpenseRoute = 'expenses/new' | 'receipts/capture';
+
+const openGroupRoute = (groupId: string, route: ExpenseRoute) => router.push(`/groups/${groupId}/${route}`);
 
 export function Shortcuts({ ledgers }: { ledgers: readonly Ledger[] }) {
   const { t } = useTranslation();
   const checkPlan = usePlanGate();
   const openNewGroup = useOpenNewGroup();
-  const [isPickingGroup, setIsPickingGroup] = useState(false);
+  const checkReceiptGate = useReceiptGate();
+  /** The route to open once a group is selected. Null while the group sheet is closed. */
+  const [pendingRoute, setPendingRoute] = useState<ExpenseRoute | null>(null);
 
-  function handleAddExpensePress() {
+  function startExpense(route: ExpenseRoute) {
     if (!checkPlan('expenses')) return;
     const [firstLedger] = ledgers;
-    if (firstLedger && ledgers.length === 1) openExpenseForm(firstLedger.group.id);
-    else setIsPickingGroup(true);
+    if (firstLedger && ledgers.length === 1) openGroupRoute(firstLedger.group.id, route);
+    else setPendingRoute(route);
   }
 
   return (
     <>
-      <View className="flex-row gap-2">
-        <Shortcut icon="add" tone="accent" label={t('home.addExpense')} onPress={handleAddExpensePress} />
+      <View className="flex-row flex-wrap gap-2">
+        <Shortcut
+          icon="add"
+          tone="accent"
+          label={t('home.addExpense')}
+          onPress={() => startExpense('expenses/new')}
+        />
+        <Shortcut
+          icon="camera-outline"
+          tone="accent"
+          label={t('home.captureReceipt')}
+          onPress={() => checkReceiptGate() && startExpense('receipts/capture')}
+        />
         <Shortcut icon="people-outline" tone="good" label={t('home.newGroup')} onPress={openNewGroup} />
         <Shortcut
           icon="key-outline"
@@ -38,7 +54,12 @@ export function Shortcuts({ ledgers }: { ledgers: readonly Ledger[] }) {
           onPress={() => router.push('/join')}
         />
       </View>
-      {isPickingGroup && <GroupSheet onSelect={openExpenseForm} onClose={() => setIsPickingGroup(false)} />}
+      {pendingRoute && (
+        <GroupSheet
+          onSelect={(groupId) => openGroupRoute(groupId, pendingRoute)}
+          onClose={() => setPendingRoute(null)}
+        />
+      )}
     </>
   );
 }
@@ -54,10 +75,10 @@ function Shortcut({ icon, tone, label, onPress }: ShortcutProps) {
   return (
     <Touch
       onPress={onPress}
-      className="flex-1 items-center gap-1.5 rounded-card border border-line bg-card px-1 py-2.5"
+      className="grow basis-2/5 flex-row items-center gap-2 rounded-card border border-line bg-card p-2.5"
     >
       <IconTile name={icon} tone={tone} size={34} />
-      <Text variant="label" className="text-center">
+      <Text variant="label" className="flex-1">
         {label}
       </Text>
     </Touch>
