@@ -12,14 +12,17 @@ interface Props extends RowTexts {
   onPress(): void;
 }
 
-/** Unlike `Row`, it lays out each line separately, so that a long `status` takes no width from the title. */
+/**
+ * Unlike `Row`, it lays out each line separately, so that a long `status` takes no width from the title.
+ * A `value` or `status` wider than 60% of the line wraps to its own line.
+ */
 export function EntryRowLayout({ tile, marks, pill, onPress, ...texts }: Props) {
   return (
     <Touch testID="entry-row" onPress={onPress} className="flex-row items-center gap-3 px-3.5 py-2.75">
       {tile}
       <View className="flex-1">
-        <View className="flex-row gap-2">
-          <View className="flex-1 flex-row items-center gap-1.5">
+        <View className="flex-row flex-wrap justify-end gap-x-2">
+          <View className="grow basis-2/5 flex-row items-center gap-1.5">
             <Text variant="row" numberOfLines={pill ? 1 : 2} className="shrink">
               {texts.title}
             </Text>
@@ -31,11 +34,11 @@ export function EntryRowLayout({ tile, marks, pill, onPress, ...texts }: Props) 
             {texts.value}
           </Text>
         </View>
-        <View className="flex-row gap-2">
-          <Text variant="caption" ink="muted" className="flex-1">
+        <View className="flex-row flex-wrap justify-end gap-x-2">
+          <Text variant="caption" ink="muted" className="grow basis-2/5">
             {texts.subtitle}
           </Text>
-          <Text variant="caption" ink="muted" className="max-w-[55%] text-right">
+          <Text variant="caption" ink="muted" className="shrink text-right">
             {texts.status}
           </Text>
         </View>

@@ -29,12 +29,16 @@ function describeExpense(expense: Expense, context: Context): RowTexts {
   const myShare = expense.shares.find(({ participantId }) => people.isMe(participantId));
   const verb = expense.refund ? 'received' : 'paid';
   const subject = people.isMe(expense.payerParticipantId) ? 'you' : 'other';
+  const payerAndDay = t(`expenses.row.${verb}.${subject}`, {
+    name: people.name(expense.payerParticipantId),
+    day: formatRowDay(expense, context),
+  });
+  const { original } = expense;
   return {
     title: expense.title,
-    subtitle: t(`expenses.row.${verb}.${subject}`, {
-      name: people.getShortName(expense.payerParticipantId),
-      day: formatRowDay(expense, context),
-    }),
+    subtitle: original
+      ? `${payerAndDay}\n${format.money(sign * original.amountMinor, original.currency)}`
+      : payerAndDay,
     value: format.money(sign * expense.amountMinor, currency),
     valueInk: expense.refund ? 'good' : 'ink',
     status: myShare

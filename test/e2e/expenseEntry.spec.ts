@@ -98,6 +98,7 @@ test('a typed rate converts the expense and is offered for the next one', async 
   await fillExpenseForm(page, { amount: '120', title: 'Fondue', currency: 'CHF', rate: '1,05' });
   await saveExpenseForm(page);
   await expect(getEntryRow(page, 'Fondue')).toContainText('€126.00');
+  await expect(getEntryRow(page, 'Fondue')).toContainText('CHF 120.00');
 
   await button(page, 'Add expense').click();
   await button(page, 'Paid in CHF').click();
