@@ -5,7 +5,7 @@ import { idSchema, timeSchema } from '@/core/model/fields';
 import { isLive } from '@/core/model/rows';
 import { resolveExpense } from '@/core/people/resolve';
 import { refuse } from '@/core/refusal';
-import { portionsOf, splitShares } from '@/core/split/shares';
+import { convertToExactAmounts, portionsOf, splitShares } from '@/core/split/shares';
 import { dropSuggestionsOf } from '@/core/suggestions/cleanup';
 
 /**
@@ -83,14 +83,11 @@ export const expenseCommands = [
     if (subscriptionId !== null && !expenseId.startsWith(`${subscriptionId}_`)) refuse('invalid');
 
     const { deleted: _, ...meta } = tombstone;
-    const after = checkedFields(draft, followsSplitRule(draft, fields) ? fields : asExactAmounts(fields));
+    const after = checkedFields(
+      draft,
+      followsSplitRule(draft, fields) ? fields : convertToExactAmounts(fields),
+    );
     draft.replace('expenses', { ...meta, ...after, subscriptionId });
     draft.log(expenseId, { type: 'expense.restored', after });
   }),
 ] as const;
-
-const asExactAmounts = (fields: ExpenseFields): ExpenseFields => ({
-  ...fields,
-  splitMode: 'amounts',
-  shares: fields.shares.map((share) => ({ ...share, shareUnits: null })),
-});

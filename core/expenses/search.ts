@@ -1,9 +1,8 @@
 import type { Category } from '@/core/model/expense';
 import type { Group } from '@/core/model/group';
-import { isExpense, type Entry } from '@/core/model/rows';
+import { getParticipantIds, isExpense, type Entry } from '@/core/model/rows';
 import { formatPlain } from '@/core/money/format';
 import { parseAmount } from '@/core/money/parse';
-import { shareOf } from '@/core/split/shares';
 import { foldText } from '@/core/text';
 import { isInRange, type DateRange } from './dateRange';
 
@@ -80,7 +79,7 @@ function matchesFilters(
 ): boolean {
   return (
     (payerId === null || getPayerId(entry) === payerId) &&
-    (participantId === null || hasParticipant(entry, participantId)) &&
+    (participantId === null || getParticipantIds(entry).includes(participantId)) &&
     (category === null || category === (isExpense(entry) ? entry.category : 'payments')) &&
     (dateRange === null || isInRange(entry.date, dateRange))
   );
@@ -90,10 +89,3 @@ const hasWordPrefix = (name: string, prefix: string): boolean => ` ${foldText(na
 
 const getPayerId = (entry: Entry): string =>
   isExpense(entry) ? entry.payerParticipantId : entry.fromParticipantId;
-
-function hasParticipant(entry: Entry, participantId: string): boolean {
-  if (getPayerId(entry) === participantId) return true;
-  return isExpense(entry)
-    ? shareOf(entry, participantId) !== undefined
-    : entry.toParticipantId === participantId;
-}

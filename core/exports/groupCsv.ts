@@ -7,7 +7,7 @@ import { mergeNewestFirst } from '@/core/ledger/order';
 import type { Locale } from '@/core/locale';
 import type { Expense } from '@/core/model/expense';
 import type { Group } from '@/core/model/group';
-import { isExpense, type Entry } from '@/core/model/rows';
+import { getParticipantIds, isExpense, type Entry } from '@/core/model/rows';
 import type { Settlement } from '@/core/model/settlement';
 import { decimalSeparator, formatPlain } from '@/core/money/format';
 import { netOf } from '@/core/people/roster';
@@ -44,11 +44,6 @@ const buildRow = (cells: NamedCells, personCells: readonly string[]): string[] =
   ...personCells,
   ...DETAIL_COLUMNS.map((column) => cells[column] ?? ''),
 ];
-
-const getParticipantIds = (entry: Entry): string[] =>
-  isExpense(entry)
-    ? [entry.payerParticipantId, ...entry.shares.map((share) => share.participantId)]
-    : [entry.fromParticipantId, entry.toParticipantId];
 
 function getExpenseCells(expense: Expense, { group, locale, namesById }: RowContext): NamedCells {
   const { original } = expense;

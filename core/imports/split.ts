@@ -1,6 +1,5 @@
 import type { ExpenseFields } from '@/core/model/expense';
-import { portionsOf, splitShares } from '@/core/split/shares';
-import { buildShare } from './entries';
+import { convertToExactAmounts, portionsOf, splitShares } from '@/core/split/shares';
 
 /**
  * Sorts the shares by person index. Keeps the split mode if it yields the same amounts in that order, and otherwise
@@ -16,9 +15,5 @@ export function normaliseSplit(expense: ExpenseFields): ExpenseFields {
   ) {
     return { ...expense, shares };
   }
-  return {
-    ...expense,
-    splitMode: 'amounts',
-    shares: shares.map((share) => buildShare(share.participantId, share.amountMinor)),
-  };
+  return convertToExactAmounts({ ...expense, shares });
 }

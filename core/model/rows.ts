@@ -41,3 +41,9 @@ export const isLive = <T extends RowMeta>(row: T | Tombstone | undefined): row i
   row !== undefined && !('deleted' in row);
 
 export const isExpense = (entry: Entry): entry is Expense => 'shares' in entry;
+
+/** Returns the payer of `entry`, followed by its payee or by everyone with a share. An id can repeat. */
+export const getParticipantIds = (entry: Entry): string[] =>
+  isExpense(entry)
+    ? [entry.payerParticipantId, ...entry.shares.map((share) => share.participantId)]
+    : [entry.fromParticipantId, entry.toParticipantId];

@@ -3,7 +3,7 @@ import { endpoint } from '@/core/api/endpoint';
 import { isCreator } from '@/core/groups/roles';
 import { idSchema } from '@/core/model/fields';
 import type { Group, Participant } from '@/core/model/group';
-import { ROW_KINDS, type RowKind, type Rows } from '@/core/model/rows';
+import { getParticipantIds, ROW_KINDS, type RowKind, type Rows } from '@/core/model/rows';
 import type { User } from '@/core/model/user';
 import { hasAccess, netOf } from '@/core/people/roster';
 
@@ -37,8 +37,8 @@ export function buildGroupExport(group: Group, participant: Participant) {
 export type GroupExport = ReturnType<typeof buildGroupExport>;
 
 const PARTY_SELECTORS: { [K in RowKind]: (row: Rows[K]) => string[] } = {
-  expenses: (row) => [row.payerParticipantId, ...row.shares.map((share) => share.participantId)],
-  settlements: (row) => [row.fromParticipantId, row.toParticipantId],
+  expenses: getParticipantIds,
+  settlements: getParticipantIds,
   subscriptions: (row) => [row.payerParticipantId, ...row.participantIds],
   suggestions: () => [],
 };

@@ -49,3 +49,10 @@ export function equalShares(total: number, participantIds: readonly string[]): S
 /** Undefined for someone who is not in the split. */
 export const shareOf = (expense: Pick<ExpenseFields, 'shares'>, participantId: string): number | undefined =>
   expense.shares.find((share) => share.participantId === participantId)?.amountMinor;
+
+/** Returns `fields` with the same share amounts, in the `amounts` split mode. */
+export const convertToExactAmounts = (fields: ExpenseFields): ExpenseFields => ({
+  ...fields,
+  splitMode: 'amounts',
+  shares: fields.shares.map((share) => ({ ...share, shareUnits: null })),
+});

@@ -14,7 +14,6 @@ export const common = {
   undo: 'Undo',
   share: 'Share',
   showMore: 'Show {{rowCount}} more',
-  copy: 'Copy',
   copied: 'Copied',
   search: 'Search',
   clear: 'Clear',

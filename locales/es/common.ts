@@ -16,7 +16,6 @@ export const common: Texts['common'] = {
   undo: 'Deshacer',
   share: 'Compartir',
   showMore: 'Ver {{rowCount}} más',
-  copy: 'Copiar',
   copied: 'Copiado',
   search: 'Buscar',
   clear: 'Borrar',

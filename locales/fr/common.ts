@@ -16,7 +16,6 @@ export const common: Texts['common'] = {
   undo: 'Annuler',
   share: 'Partager',
   showMore: 'En voir {{rowCount}} de plus',
-  copy: 'Copier',
   copied: 'Copié',
   search: 'Rechercher',
   clear: 'Effacer',

@@ -16,7 +16,6 @@ export const common: Texts['common'] = {
   undo: 'Annulla',
   share: 'Condividi',
   showMore: 'Mostra di più ({{rowCount}})',
-  copy: 'Copia',
   copied: 'Copiato',
   search: 'Cerca',
   clear: 'Cancella',

@@ -8,7 +8,7 @@ import { SubscriptionScenario } from '@/dev/scenario/subscriptions';
 import { sweepJobs } from '@/functions/src/jobs/jobs';
 import { receipts } from '@/functions/src/receipts';
 import { getReceiptPath } from '@/functions/src/receipts/record';
-import { buildDelete, buildRestore } from '../support/receiptCommands';
+import { buildDeleteCommand, buildRestoreCommand } from '../support/expenseCommands';
 import { refusal, testWorld } from '../support/world';
 
 const JPEG = Buffer.from('photo');
@@ -96,19 +96,19 @@ describe('attaching', () => {
 });
 
 describe('restoring a deleted expense', () => {
-  beforeEach(() => ada.run(buildDelete(expense)));
+  beforeEach(() => ada.run(buildDeleteCommand(expense)));
 
   test('returns its photo permanently, also on the free plan', async () => {
     await downgradePlan(ada);
     await runJobsAfterDays(0);
-    await ada.run(buildRestore(expense));
+    await ada.run(buildRestoreCommand(expense));
     await runJobsAfterDays(40);
     expect(readMediaFile((await readExpense()).receiptKey)).toEqual(JPEG);
   });
 
   test('does not attach a new photo on the free plan', async () => {
     await downgradePlan(ada);
-    const command = buildRestore(expense, await uploadReceipt(ada, JPEG));
+    const command = buildRestoreCommand(expense, await uploadReceipt(ada, JPEG));
     expect(await ada.send(command)).toEqual(refusal('planLimit', 'receipts'));
   });
 
@@ -121,7 +121,7 @@ describe('deleting files', () => {
   test.each([
     ['replaced', async () => buildReceiptEdit(expense, await uploadReceipt(ada, JPEG)), 0],
     ['removed', () => buildReceiptEdit(expense, null), 0],
-    ['deleted with its expense', () => buildDelete(expense), 2],
+    ['deleted with its expense', () => buildDeleteCommand(expense), 2],
   ])('a photo that was %s leaves no file and no record', async (_title, buildCommand, dayCount) => {
     await ada.run(await buildCommand());
     await runJobsAfterDays(dayCount);

@@ -4,7 +4,7 @@ import { PHOTO_MAX_BYTES } from '@/core/receipts/photo';
 import type { Person } from '@/dev/scenario/person';
 import type { World } from '@/dev/scenario/world';
 import type { MediaStore } from '@/lib/receipts/mediaStore';
-import { buildDelete } from './receiptCommands';
+import { buildDeleteCommand } from './expenseCommands';
 
 const JPEG = Buffer.from([0xff, 0xd8, 0x00, 0x80, 0xff, 0xd9]);
 
@@ -68,7 +68,7 @@ export function describeMediaContract(world: World, createStore: CreateStore) {
         'the account has left the group',
         async () => other.run({ type: 'person.leave', groupId: (await attachInGroup([other])).groupId }),
       ],
-      ['the expense is deleted', async () => uploader.run(buildDelete(await attachInGroup([other])))],
+      ['the expense is deleted', async () => uploader.run(buildDeleteCommand(await attachInGroup([other])))],
     ])('getUrl rejects another account if %s', async (_title, arrange) => {
       await arrange();
       await expect(createStore(other).getUrl(key)).rejects.toThrow();

@@ -1,6 +1,7 @@
 import { fieldsOf } from '@/core/model/expense';
 import { equalShares } from '@/core/split/shares';
 import { newId } from '@/dev/scenario/person';
+import { buildDeleteCommand } from './expenseCommands';
 
 /** Builds a proposal of `kind` for the current version of `row`. */
 export const buildProposal = (kind, row) => ({ kind, targetId: row.id, baseUpdatedAt: row.updatedAt });
@@ -29,5 +30,4 @@ const getVersion = ({ groupId, id, updatedAt }) => ({ groupId, expenseId: id, ba
 export const editAsOwner = (owner, expense, patch) =>
   owner.run({ type: 'expense.edit', ...getVersion(expense), fields: patchExpenseFields(expense, patch) });
 
-export const deleteAsOwner = (owner, expense) =>
-  owner.run({ type: 'expense.delete', ...getVersion(expense) });
+export const deleteAsOwner = (owner, expense) => owner.run(buildDeleteCommand(expense));

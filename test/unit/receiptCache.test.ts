@@ -1,5 +1,5 @@
 import { EVICTION_DELAY_MS } from '@/lib/receipts/cleanup';
-import { buildDelete } from '../support/receiptCommands';
+import { buildDeleteCommand } from '../support/expenseCommands';
 import { createReceiptDevice } from '../support/receiptDevice';
 
 const EVICTION_SECONDS = EVICTION_DELAY_MS / 1000 + 1;
@@ -58,7 +58,7 @@ test('a thumbnail is created only once', async () => {
 
 test('the copy of a deleted expense’s photo is evicted', async () => {
   await phone.addExpenseWithPhoto();
-  await phone.dispatch(buildDelete(phone.getExpense()));
+  await phone.dispatch(buildDeleteCommand(phone.getExpense()));
   await phone.advanceSeconds(EVICTION_SECONDS);
   expect(phone.files.documents.size).toBe(0);
 });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { buildReceiptEdit } from '@/core/receipts/edit';
-import { buildDelete, buildRestore } from '../support/receiptCommands';
+import { buildDeleteCommand, buildRestoreCommand } from '../support/expenseCommands';
 import { createReceiptDevice } from '../support/receiptDevice';
 
 const RECOVERY_SECONDS = 70;
@@ -20,13 +20,13 @@ const EXPENSE_ACTIONS = {
     await phone.dispatch(buildReceiptEdit({ ...expense, note: label }, expense.receiptKey));
   },
   async deleteExpense({ phone, expected, expense }) {
-    await phone.dispatch(buildDelete(expense));
+    await phone.dispatch(buildDeleteCommand(expense));
     delete expected[expense.title];
   },
   async deleteAndUndo({ phone, expense }) {
-    await phone.dispatch(buildDelete(expense));
+    await phone.dispatch(buildDeleteCommand(expense));
     await phone.advanceSeconds(3);
-    await phone.dispatch(buildRestore(expense));
+    await phone.dispatch(buildRestoreCommand(expense));
   },
 };
 

@@ -1,6 +1,6 @@
 import { buildReceiptEdit } from '@/core/receipts/edit';
 import { TRANSFER_TIMEOUT_MS } from '@/lib/receipts/transfer';
-import { buildDelete, buildRestore } from '../support/receiptCommands';
+import { buildDeleteCommand, buildRestoreCommand } from '../support/expenseCommands';
 import { createReceiptDevice } from '../support/receiptDevice';
 
 /** The retries come after 1, 2 and 4 seconds. */
@@ -142,7 +142,7 @@ describe('a failed upload', () => {
 
   test('is dropped when its expense is deleted', async () => {
     await parkUpload();
-    await phone.dispatch(buildDelete(phone.getExpense()));
+    await phone.dispatch(buildDeleteCommand(phone.getExpense()));
     await phone.advanceSeconds(5);
     expect(phone.device.getOutboxItems()).toEqual([]);
   });
@@ -150,8 +150,8 @@ describe('a failed upload', () => {
   test('is resumed when the deletion of its expense is undone', async () => {
     await parkUpload();
     const expense = phone.getExpense();
-    await phone.dispatch(buildDelete(expense));
-    await phone.dispatch(buildRestore(expense));
+    await phone.dispatch(buildDeleteCommand(expense));
+    await phone.dispatch(buildRestoreCommand(expense));
     expect(await phone.readServerPhotos()).toEqual({ Groceries: 'photo' });
   });
 });

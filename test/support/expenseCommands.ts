@@ -1,13 +1,13 @@
 import { fieldsOf, type Expense } from '@/core/model/expense';
 
-export const buildDelete = ({ id, groupId, updatedAt }: Expense) => ({
+export const buildDeleteCommand = ({ id, groupId, updatedAt }: Expense) => ({
   type: 'expense.delete',
   groupId,
   expenseId: id,
   baseUpdatedAt: updatedAt,
 });
 
-export const buildRestore = (expense: Expense, receiptKey = expense.receiptKey) => ({
+export const buildRestoreCommand = (expense: Expense, receiptKey = expense.receiptKey) => ({
   type: 'expense.restore',
   groupId: expense.groupId,
   expenseId: expense.id,
