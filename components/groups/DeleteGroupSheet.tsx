@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { CommandSheet } from '@/components/common/CommandSheet';
 import { getBalancesPath } from '@/components/settle/routes';
+import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import { isSettled } from '@/core/balances/nets';
@@ -60,9 +62,18 @@ export function EraseGroupSheet({
   ...sheetProps
 }: EraseProps) {
   const { t } = useTranslation();
-  const { dispatchOnline } = useSession();
+  const { dispatchOnline, outbox } = useSession();
   const isOffline = useOffline();
   const isBlocked = isOffline || pendingActivity.length > 0;
+  const refusedCount = useStore(
+    outbox.store,
+    ({ items }) => items.filter(({ groupId, refusal }) => groupId === group.id && refusal).length,
+  );
+
+  function openRefusedChanges() {
+    sheetProps.onClose();
+    router.navigate('/attention');
+  }
 
   return (
     <CommandSheet
@@ -79,7 +90,16 @@ export function EraseGroupSheet({
         <Notice
           icon="cloud-offline-outline"
           text={isOffline ? t('refusals.offline') : t('groups.delete.unsynced')}
-        />
+        >
+          {refusedCount > 0 && (
+            <Button
+              small
+              variant="outline"
+              label={t('common.attention', { count: refusedCount })}
+              onPress={openRefusedChanges}
+            />
+          )}
+        </Notice>
       )}
     </CommandSheet>
   );
