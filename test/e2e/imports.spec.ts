@@ -56,7 +56,8 @@ test('a second person takes over their history in an imported group', async ({ w
 test('each selected currency becomes a group', async ({ world, open }) => {
   const page = await open(await world.person('Anna', { pro: true }), { path: '/import' });
   await pickFile(page, TWO_CURRENCY_CSV);
-  await button(page, 'Import 2 groups').click();
+  // The second click of a double tap must not cancel the upload.
+  await button(page, 'Import 2 groups').dblclick();
 
   await expect(button(page, /Casa navigli \(EUR\)/)).toBeVisible();
   await button(page, /Casa navigli \(GBP\)/).click();
