@@ -11,3 +11,6 @@ export const foldText = (text: string): string =>
 export const capitalise = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
 export const initialOf = (name: string): string => ([...name.trim()][0] ?? '').toUpperCase();
+
+/** Replaces each space in `text` with a no-break space. */
+export const preventLineBreaks = (text: string): string => text.replaceAll(' ', '\u00a0');

@@ -3,6 +3,7 @@ import { EntryRow } from '@/components/expenses/EntryRow';
 import { useFormat } from '@/components/ui/useFormat';
 import type { SpendingItem } from '@/core/analytics/spending';
 import { getSpentMinor } from '@/core/expenses/timeline';
+import { preventLineBreaks } from '@/core/text';
 import type { LedgerScope } from './useScope';
 
 /** An expense row whose main amount is the one that the charts count on the basis of `scope`. */
@@ -14,7 +15,7 @@ export function SpendingRow({ scope, item }: { scope: LedgerScope; item: Spendin
   if (!ledger) return null;
 
   const groupTexts = scope.ledgers.length > 1 && {
-    subtitle: `${ledger.group.name} · ${format.day(expense.date, 'short').replaceAll(' ', '\u00a0')}`,
+    subtitle: `${ledger.group.name} · ${preventLineBreaks(format.day(expense.date, 'short'))}`,
   };
   const shareTexts = scope.basis === 'share' && {
     value: format.money(amountMinor, scope.currency),

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GroupSheet } from '@/components/common/pickers';
+import { useGroupChoice } from '@/components/common/useGroupChoice';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -51,13 +50,7 @@ export function NoGroup({ hasGroupList }: { hasGroupList: boolean }) {
 /** Renders the loading or empty state of a `scope` without any expense. */
 export function NoExpenses({ scope }: { scope: LedgerScope }) {
   const { t } = useTranslation();
-  const [isGroupSheetOpen, setGroupSheetOpen] = useState(false);
-
-  function handleAddPress() {
-    const [firstLedger] = scope.ledgers;
-    if (firstLedger && scope.ledgers.length === 1) openExpenseForm(firstLedger.group.id);
-    else setGroupSheetOpen(true);
-  }
+  const { chooseGroup, groupSheet } = useGroupChoice(scope.ledgers);
 
   if (!isScopeComplete(scope)) {
     return (
@@ -74,9 +67,9 @@ export function NoExpenses({ scope }: { scope: LedgerScope }) {
         title={t('analytics.empty.title')}
         hint={t('analytics.empty.hint')}
       >
-        <Button icon="add" label={t('expenses.add')} onPress={handleAddPress} />
+        <Button icon="add" label={t('expenses.add')} onPress={() => chooseGroup(openExpenseForm)} />
       </EmptyState>
-      {isGroupSheetOpen && <GroupSheet onSelect={openExpenseForm} onClose={() => setGroupSheetOpen(false)} />}
+      {groupSheet}
     </Body>
   );
 }

@@ -3,6 +3,7 @@ import { EntryRow } from '@/components/expenses/EntryRow';
 import { balanceTone } from '@/components/ui/tones';
 import { useFormat } from '@/components/ui/useFormat';
 import type { StatementLine } from '@/core/statements/statement';
+import { preventLineBreaks } from '@/core/text';
 import type { Ledger } from '@/lib/sync/ledger';
 
 export function StatementRow({ ledger, line }: { ledger: Ledger; line: StatementLine }) {
@@ -11,9 +12,11 @@ export function StatementRow({ ledger, line }: { ledger: Ledger; line: Statement
   const { currency } = ledger.group;
   // No-break spaces keep each label on the same line as its amount.
   const postingTexts = line.postings.map(({ kind, amountMinor }) =>
-    t(`balances.statement.parts.${kind}`, {
-      amount: format.money(Math.abs(amountMinor), currency),
-    }).replaceAll(' ', '\u00a0'),
+    preventLineBreaks(
+      t(`balances.statement.parts.${kind}`, {
+        amount: format.money(Math.abs(amountMinor), currency),
+      }),
+    ),
   );
   // The running balance sums all older entries, so it is wrong while some are missing.
   const runningBalance = ledger.complete

@@ -8,6 +8,7 @@ import { daysBetween } from '@/core/days/day';
 import type { Expense } from '@/core/model/expense';
 import { isExpense, type Entry } from '@/core/model/rows';
 import type { Settlement } from '@/core/model/settlement';
+import { preventLineBreaks } from '@/core/text';
 
 interface Context {
   people: People;
@@ -70,5 +71,5 @@ function formatRowDay({ date }: Entry, { format, isYearHidden }: Context): strin
   const isNear = Math.abs(daysBetween(format.today, date)) <= 1;
   const text =
     isYearHidden && !isNear ? format.day(date, 'short') : format.nearDay(date, { midSentence: true });
-  return text.replaceAll(' ', '\u00a0');
+  return preventLineBreaks(text);
 }

@@ -27,7 +27,7 @@ export function JoinPreview({ code, preview, onChangeCode }: Props) {
   const navigation = useNavigation();
   const { displayName } = useUser();
   const checkPlan = usePlanGate();
-  const reportOutcome = useOutcome();
+  const checkOutcome = useOutcome();
   const showToast = useToast();
   const { groupId, creatorName, people, isMember } = preview;
   const externals = people.filter(({ isExternal }) => isExternal);
@@ -38,7 +38,7 @@ export function JoinPreview({ code, preview, onChangeCode }: Props) {
   async function handleJoinPress() {
     // After a timeout the account can already be a member, and its retry must not count as a second group.
     if (!session.ledgers.get(groupId) && !checkPlan('groups')) return;
-    if (!reportOutcome(await redeemInvite(session, { code, claimedId }))) return;
+    if (!checkOutcome(await redeemInvite(session, { code, claimedId }))) return;
     if (claimedId !== null) showToast({ text: t('people.claim.sent', { name: creatorName }) });
     if (navigation.isFocused()) openGroup();
   }

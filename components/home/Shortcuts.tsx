@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { GroupSheet } from '@/components/common/pickers';
+import { useGroupChoice } from '@/components/common/useGroupChoice';
 import { usePlanGate } from '@/components/common/useOutcome';
 import { useReceiptGate } from '@/components/receipts/useReceiptGate';
 import { IconTile, type IconName } from '@/components/ui/Icon';
@@ -14,21 +13,15 @@ import { useOpenNewGroup } from './useOpenNewGroup';
 
 type ExpenseRoute = 'expenses/new' | 'receipts/capture';
 
-const openGroupRoute = (groupId: string, route: ExpenseRoute) => router.push(`/groups/${groupId}/${route}`);
-
 export function Shortcuts({ ledgers }: { ledgers: readonly Ledger[] }) {
   const { t } = useTranslation();
   const checkPlan = usePlanGate();
   const openNewGroup = useOpenNewGroup();
   const checkReceiptGate = useReceiptGate();
-  /** The route to open once a group is selected. Null while the group sheet is closed. */
-  const [pendingRoute, setPendingRoute] = useState<ExpenseRoute | null>(null);
+  const { chooseGroup, groupSheet } = useGroupChoice(ledgers);
 
   function startExpense(route: ExpenseRoute) {
-    if (!checkPlan('expenses')) return;
-    const [firstLedger] = ledgers;
-    if (firstLedger && ledgers.length === 1) openGroupRoute(firstLedger.group.id, route);
-    else setPendingRoute(route);
+    if (checkPlan('expenses')) chooseGroup((groupId) => router.push(`/groups/${groupId}/${route}`));
   }
 
   return (
@@ -54,12 +47,7 @@ export function Shortcuts({ ledgers }: { ledgers: readonly Ledger[] }) {
           onPress={() => router.push('/join')}
         />
       </View>
-      {pendingRoute && (
-        <GroupSheet
-          onSelect={(groupId) => openGroupRoute(groupId, pendingRoute)}
-          onClose={() => setPendingRoute(null)}
-        />
-      )}
+      {groupSheet}
     </>
   );
 }

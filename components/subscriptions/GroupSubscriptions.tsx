@@ -16,13 +16,13 @@ import { openAddForm } from './navigation';
 /** The Subscriptions tab of Group detail. */
 export function GroupSubscriptions({ ledger }: { ledger: Ledger }) {
   const { t } = useTranslation();
-  const checkPlanGate = usePlanGate();
+  const checkPlan = usePlanGate();
   const ledgers = [ledger];
   const statusFilter = useStatusFilter(ledgers);
   const [monthly] = useMonthlyFigures(ledgers);
 
   function handleAddPress() {
-    if (checkPlanGate('subscriptions')) openAddForm(ledger.group.id);
+    if (checkPlan('subscriptions')) openAddForm(ledger.group.id);
   }
 
   if (ledger.subscriptions.length === 0) return <NoSubscriptions ledgers={ledgers} onAdd={handleAddPress} />;

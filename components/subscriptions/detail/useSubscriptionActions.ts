@@ -31,7 +31,7 @@ export function useSubscriptionActions({ ledger, subscription }: SubscriptionPro
   const people = usePeople(ledger);
   const showToast = useToast();
   const checkOutcome = useOutcome();
-  const checkPlanGate = usePlanGate();
+  const checkPlan = usePlanGate();
   const today = useBillingDay(ledger.group);
   const [requestedAction, setRequestedAction] = useState<ActionName | null>(null);
 
@@ -74,7 +74,7 @@ export function useSubscriptionActions({ ledger, subscription }: SubscriptionPro
     availableActions: listAvailableActions(),
     requestedAction,
     requestAction(action: ActionName) {
-      if (action !== 'resume' || checkPlanGate('subscriptions')) setRequestedAction(action);
+      if (action !== 'resume' || checkPlan('subscriptions')) setRequestedAction(action);
     },
     cancelAction: () => setRequestedAction(null),
     async confirmAction(action: ActionName) {

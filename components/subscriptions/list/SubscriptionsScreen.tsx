@@ -1,6 +1,5 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GroupSheet } from '@/components/common/pickers';
+import { useGroupChoice } from '@/components/common/useGroupChoice';
 import { usePlanGate } from '@/components/common/useOutcome';
 import { Hero } from '@/components/ui/Hero';
 import { IconButton } from '@/components/ui/IconButton';
@@ -18,20 +17,17 @@ import { useStatusFilter } from './useStatusFilter';
 export function SubscriptionsScreen() {
   const { t } = useTranslation();
   const ledgers = useLedgers();
-  const checkPlanGate = usePlanGate();
+  const checkPlan = usePlanGate();
   const statusFilter = useStatusFilter(ledgers);
   const monthlyFigures = useMonthlyFigures(ledgers);
-  const [isGroupSheetOpen, setGroupSheetOpen] = useState(false);
+  const { chooseGroup, groupSheet } = useGroupChoice(ledgers);
   const hasSubscriptions = ledgers.some(({ subscriptions }) => subscriptions.length > 0);
-  const [firstLedger] = ledgers;
 
   function handleAddPress() {
-    if (!firstLedger || !checkPlanGate('subscriptions')) return;
-    if (ledgers.length === 1) openAddForm(firstLedger.group.id);
-    else setGroupSheetOpen(true);
+    if (checkPlan('subscriptions')) chooseGroup(openAddForm);
   }
 
-  const actions = firstLedger && (
+  const actions = ledgers.length > 0 && (
     <>
       <IconButton icon="calendar-outline" label={t('subscriptions.calendar.title')} onPress={openCalendar} />
       {hasSubscriptions && <IconButton icon="add" label={t('subscriptions.add')} onPress={handleAddPress} />}
@@ -49,7 +45,7 @@ export function SubscriptionsScreen() {
       ) : (
         <NoSubscriptions ledgers={ledgers} onAdd={handleAddPress} />
       )}
-      {isGroupSheetOpen && <GroupSheet onSelect={openAddForm} onClose={() => setGroupSheetOpen(false)} />}
+      {groupSheet}
     </Screen>
   );
 }
