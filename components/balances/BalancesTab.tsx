@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { openPaymentForm } from '@/components/settle/routes';
+import { openPaymentForm } from '@/components/common/routes';
 import { Button } from '@/components/ui/Button';
 import { CardSlice } from '@/components/ui/Card';
 import { List } from '@/components/ui/List';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { openStatement } from '@/components/common/routes';
 import { usePeople } from '@/components/common/usePeople';
-import { openStatement } from '@/components/settle/routes';
 import { Avatar } from '@/components/ui/Avatar';
 import { Text } from '@/components/ui/Text';
 import { balanceTone } from '@/components/ui/tones';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { openSettleUp } from '@/components/common/routes';
 import { usePeople } from '@/components/common/usePeople';
-import { openSettleUp } from '@/components/settle/routes';
 import { AvatarStack } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';

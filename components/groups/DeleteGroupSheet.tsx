@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { CommandSheet } from '@/components/common/CommandSheet';
-import { getBalancesPath } from '@/components/settle/routes';
+import { getBalancesPath } from '@/components/common/routes';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';

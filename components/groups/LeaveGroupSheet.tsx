@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { CommandSheet } from '@/components/common/CommandSheet';
-import { openStatement } from '@/components/settle/routes';
+import { openStatement } from '@/components/common/routes';
 import { Button } from '@/components/ui/Button';
 import { useFormat } from '@/components/ui/useFormat';
 import { getBalanceStatus } from '@/core/groups/positions';

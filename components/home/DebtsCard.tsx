@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { openSettleUp } from '@/components/common/routes';
 import { usePeople } from '@/components/common/usePeople';
-import { openSettleUp } from '@/components/settle/routes';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { PendingPill } from '@/components/common/PendingPill';
+import { openPayoutForm } from '@/components/common/routes';
 import { MethodTile } from '@/components/settle/MethodTile';
-import { openPayoutForm } from '@/components/settle/routes';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { openStatement } from '@/components/common/routes';
 import { usePeople } from '@/components/common/usePeople';
 import { ExternalIbanSheet } from '@/components/payouts/ExternalIbanSheet';
-import { openStatement } from '@/components/settle/routes';
 import { IconTile } from '@/components/ui/Icon';
 import { Row, type RowProps } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';

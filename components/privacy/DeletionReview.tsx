@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { GroupTile } from '@/components/common/GroupTile';
+import { getBalancesPath } from '@/components/common/routes';
 import { ManageSubscriptionRow } from '@/components/plan/ManageSubscriptionRow';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -133,7 +134,7 @@ function AffectedGroupRow({ ledger: { group, me } }: { ledger: Ledger }) {
       value={net === 0 ? undefined : format.signed(net, group.currency)}
       valueInk={balanceTone(net)}
       status={t(`home.status.${getBalanceStatus(net)}`)}
-      onPress={() => router.push(`/groups/${group.id}?tab=balances`)}
+      onPress={() => router.push(getBalancesPath(group.id))}
     />
   );
 }

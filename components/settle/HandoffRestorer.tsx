@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
+import { openSettleUp } from '@/components/common/routes';
 import { findTransfer } from '@/core/settlements/payments';
 import { useSession } from '@/lib/session/hooks';
-import { openSettleUp } from './routes';
 
 /** Reopens Settle up at launch if the app was killed while the user was paying in another app. */
 export function HandoffRestorer() {

@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { openPayoutForm } from '@/components/common/routes';
 import { ExternalIbanSheet } from '@/components/payouts/ExternalIbanSheet';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
+import { isCreator } from '@/core/groups/roles';
 import type { PaymentMethod } from '@/core/model/settlement';
 import {
   getMethodAvailability,
@@ -16,7 +18,6 @@ import { isPaymentApp, type PaymentApp } from '@/core/settlements/methods';
 import type { Ledger } from '@/lib/sync/ledger';
 import { IbanPanel } from './IbanPanel';
 import { MethodRow } from './MethodRow';
-import { openPayoutForm } from './routes';
 import type { Handoff } from './useHandoff';
 import { useMethodSubtitle } from './useMethodSubtitle';
 
@@ -40,7 +41,7 @@ export function MethodList({ ledger, context, amountMinor, handoff, selected, on
 
   function getEditLink() {
     if (isPayee) return { aside: t('settle.editOwnDetails'), onPress: openPayoutForm };
-    if (!isExternal(payee) || me.userId !== group.creatorId) return {};
+    if (!isExternal(payee) || !isCreator(group, me)) return {};
     return {
       aside: t(details?.iban ? 'settle.editIban' : 'settle.addIban'),
       onPress: () => setIsIbanSheetOpen(true),

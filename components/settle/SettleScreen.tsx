@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { getBalancesPath } from '@/components/common/routes';
 import { useFirstDefined } from '@/components/common/useFirstDefined';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -7,7 +8,6 @@ import { Hero } from '@/components/ui/Hero';
 import { Body, Screen } from '@/components/ui/Screen';
 import { findTransfer } from '@/core/settlements/payments';
 import type { Ledger } from '@/lib/sync/ledger';
-import { getBalancesPath } from './routes';
 import { SettleForm } from './SettleForm';
 
 export function SettleScreen({ ledger }: { ledger: Ledger }) {

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { openSubscription } from '@/components/common/routes';
 import { ServiceTile } from '@/components/common/ServiceTile';
 import { describeShare } from '@/components/subscriptions/labels';
-import { openSubscription } from '@/components/subscriptions/navigation';
 import { Button } from '@/components/ui/Button';
 import { Card, CardSlice } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';

@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { openSubscription } from '@/components/common/routes';
 import { ServiceTile } from '@/components/common/ServiceTile';
 import { usePeople } from '@/components/common/usePeople';
 import { Avatar } from '@/components/ui/Avatar';
@@ -41,7 +41,7 @@ export function ExpenseFacts({ ledger, expense }: Props) {
           leading={<ServiceTile name={subscription.name} />}
           title={subscription.name}
           subtitle={t('expenses.detail.subscription')}
-          onPress={() => router.push(`/groups/${expense.groupId}/subscriptions/${subscription.id}`)}
+          onPress={() => openSubscription(expense.groupId, subscription.id)}
         />
       )}
       {expense.note !== '' && (

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { openExpense, openSubscription } from '@/components/common/routes';
 import { ServiceTile } from '@/components/common/ServiceTile';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { useFormat } from '@/components/ui/useFormat';
 import type { Bill } from '@/core/subscriptions/bills';
 import { describeShare } from '../labels';
-import { openExpense, openSubscription } from '../navigation';
 
 /** Renders one cycle. A billed one opens its expense, and a scheduled one its subscription. */
 export function BillRow({ bill }: { bill: Bill }) {

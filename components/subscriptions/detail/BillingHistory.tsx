@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PendingPill } from '@/components/common/PendingPill';
+import { openExpense } from '@/components/common/routes';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
 import { PagedCard } from '@/components/ui/PagedCard';
@@ -14,7 +15,6 @@ import { shareOf } from '@/core/split/shares';
 import type { Ledger } from '@/lib/sync/ledger';
 import type { SubscriptionProps } from '../createSubscriptionRoute';
 import { describeShare } from '../labels';
-import { openExpense } from '../navigation';
 
 /** Lists the billed and skipped cycles, newest first. A billed cycle opens its expense. */
 export function BillingHistory({ ledger, subscription: { id, skippedDays } }: SubscriptionProps) {

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PendingPill } from '@/components/common/PendingPill';
 import { isQuestioned } from '@/components/common/QuestionedPill';
+import { openSubscription } from '@/components/common/routes';
 import { ServiceTile } from '@/components/common/ServiceTile';
 import { usePeople } from '@/components/common/usePeople';
 import { AvatarStack } from '@/components/ui/Avatar';
@@ -18,7 +19,6 @@ import { getAnnouncedPriceChange, type PriceChange } from '@/core/subscriptions/
 import { getCycleProgress } from '@/core/subscriptions/state';
 import type { Ledger } from '@/lib/sync/ledger';
 import { describePayer, describePriceChange, describeStatus } from '../labels';
-import { openSubscription } from '../navigation';
 
 export function SubscriptionCard({ ledger, subscription }: { ledger: Ledger; subscription: Subscription }) {
   const { t } = useTranslation();

@@ -12,3 +12,9 @@ export const openSettleUp = (groupId: string, { from, to }: Transfer) =>
 export const openPaymentForm = (groupId: string) => router.push(`/groups/${groupId}/payments/new`);
 
 export const openPayoutForm = () => router.push('/account/payouts');
+
+export const openExpense = (groupId: string, expenseId: string) =>
+  router.push(`/groups/${groupId}/expenses/${expenseId}`);
+
+export const openSubscription = (groupId: string, subscriptionId: string) =>
+  router.push(`/groups/${groupId}/subscriptions/${subscriptionId}`);
