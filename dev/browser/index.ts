@@ -1,6 +1,7 @@
 import { phonePresence } from '@/lib/device/presence';
 import type { DeviceServices } from '@/lib/services';
 import { browserBiometrics } from './biometrics';
+import { preserveCoveredScreenLayout } from './coveredScreens';
 import { serveDecoderLocally } from './decoder';
 import { browserDisplay } from './display';
 import { browserFiles } from './files';
@@ -13,6 +14,7 @@ import { browserSecrets, browserStorage } from './storage';
 export function browserServices(): DeviceServices {
   skipNetworkProbe();
   serveDecoderLocally();
+  preserveCoveredScreenLayout();
   return {
     storage: browserStorage(),
     secrets: browserSecrets(),

@@ -37,7 +37,11 @@ export class Replica implements RowSource {
   }
 
   receiveGroup(group: Group): void {
-    if (group.seq > this.latest.seq) this.latest = group;
+    if (group.seq > this.latest.seq) {
+      // Every list row is memoized on `people`, so an unchanged array keeps its identity.
+      const hasSamePeople = JSON.stringify(group.people) === JSON.stringify(this.latest.people);
+      this.latest = hasSamePeople ? { ...group, people: this.latest.people } : group;
+    }
     this.advanceGroup();
   }
 
