@@ -83,8 +83,11 @@ export async function openOutbox(vault: Vault): Promise<Outbox> {
         return true;
       }),
     retire(items) {
-      // If the disk refuses, they stay. That is harmless: each is known to have landed, and is retired later.
-      if (items.length > 0) change(() => remove(items.filter(({ id }) => find(id)))).catch(() => undefined);
+      if (items.length === 0) return;
+      // If the disk write fails, the items are loaded and retired again at the next start.
+      change(() => remove(items.filter(({ id }) => find(id)))).catch(() =>
+        store.setState({ items: without(items) }),
+      );
     },
   };
 }
