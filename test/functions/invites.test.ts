@@ -22,6 +22,12 @@ const recordFailures = (count: number, time = world.server.now()) =>
     revision: count,
   });
 
+test('a code that two groups share admits to neither', async () => {
+  const otherGroup = await world.group(await world.person('Cleo'));
+  await world.patch(`groups/${otherGroup.id}`, { inviteCode: code });
+  expect(await ben.call(joinGroup, { code })).toEqual(refusal('wrongCode'));
+});
+
 describe('invite.preview', () => {
   test('returns the names and no amounts or account ids', async () => {
     await group.addExpense(anna);

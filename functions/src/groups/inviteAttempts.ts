@@ -20,15 +20,16 @@ export interface InviteAttempts {
 
 export const getAttemptsPath = (userId: string): string => `inviteAttempts/${userId}`;
 
+/** Returns the one group with the code in `text`. Codes are random, and one that two groups share matches neither. */
 async function findGroupByCode(work: Work, text: string): Promise<Group | undefined> {
   const code = parseInviteCode(text);
   if (code === null) return undefined;
-  const [group] = await work.query<Group>({
+  const groups = await work.query<Group>({
     collection: 'groups',
     where: [['inviteCode', '==', code]],
-    limit: 1,
+    limit: 2,
   });
-  return group;
+  return groups.length === 1 ? groups[0] : undefined;
 }
 
 /**
