@@ -7,27 +7,28 @@ import { Body, Screen } from '@/components/ui/Screen';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useHasGroupList, useOffline } from '@/lib/session/hooks';
 
-/** The not-found screen. It renders a skeleton while `loading` is true or the first sync is in progress. */
+/** The not-found screen. While `loading` is true or the first sync is unfinished, the item may still arrive. */
 export function Missing({ loading }: { loading?: boolean }) {
   const hasGroupList = useHasGroupList();
   const isOffline = useOffline();
-  return <NotFoundScreen loading={loading || (!hasGroupList && !isOffline)} />;
+  if (!loading && hasGroupList) return <NotFoundScreen />;
+  return <NotFoundScreen status={isOffline ? 'notSynced' : 'loading'} />;
 }
 
 /** The same screen for an unknown route. It does not require a session. */
-export function NotFoundScreen({ loading }: { loading?: boolean }) {
+export function NotFoundScreen({ status = 'missing' }: { status?: 'missing' | 'notSynced' | 'loading' }) {
   const { t } = useTranslation();
   return (
     <Screen>
       <Hero title={t('common.appName')} />
       <Body>
-        {loading ? (
+        {status === 'loading' ? (
           <SkeletonRows />
         ) : (
           <EmptyState
-            icon="compass-outline"
-            title={t('common.missing.title')}
-            hint={t('common.missing.hint')}
+            icon={status === 'missing' ? 'compass-outline' : 'cloud-offline-outline'}
+            title={t(`common.${status}.title`)}
+            hint={t(`common.${status}.hint`)}
           >
             <Button label={t('common.missing.home')} onPress={() => router.dismissTo('/')} />
           </EmptyState>

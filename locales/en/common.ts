@@ -53,6 +53,10 @@ export const common = {
     hint: 'It was deleted, or you no longer have access to it.',
     home: 'Go to your groups',
   },
+  notSynced: {
+    title: 'Not on this phone yet',
+    hint: 'It will appear when you’re back online.',
+  },
   crash: {
     title: 'Something went wrong',
     hint: 'Your data is safe. Try again.',

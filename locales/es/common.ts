@@ -55,6 +55,10 @@ export const common: Texts['common'] = {
     hint: 'Se ha eliminado o ya no tienes acceso.',
     home: 'Ir a tus grupos',
   },
+  notSynced: {
+    title: 'Aún no está en este móvil',
+    hint: 'Aparecerá cuando vuelvas a tener conexión.',
+  },
   crash: {
     title: 'Algo ha salido mal',
     hint: 'Tus datos están a salvo. Inténtalo de nuevo.',

@@ -55,6 +55,10 @@ export const common: Texts['common'] = {
     hint: 'Il a été supprimé, ou vous n’y avez plus accès.',
     home: 'Voir vos groupes',
   },
+  notSynced: {
+    title: 'Pas encore sur ce téléphone',
+    hint: 'Cet élément s’affichera au retour de la connexion.',
+  },
   crash: {
     title: 'Un problème est survenu',
     hint: 'Vos données sont intactes. Réessayez.',

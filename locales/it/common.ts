@@ -55,6 +55,10 @@ export const common: Texts['common'] = {
     hint: 'È stato eliminato oppure non vi hai più accesso.',
     home: 'Vai ai tuoi gruppi',
   },
+  notSynced: {
+    title: 'Non è ancora su questo telefono',
+    hint: 'Comparirà quando tornerai online.',
+  },
   crash: {
     title: 'Qualcosa è andato storto',
     hint: 'I tuoi dati sono al sicuro. Riprova.',
