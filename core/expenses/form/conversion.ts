@@ -1,4 +1,5 @@
 import type { Expense, ExpenseFields } from '@/core/model/expense';
+import { decimalsOf } from '@/core/money/currency';
 import { decimalSeparator, formatPlain } from '@/core/money/format';
 import type { AmountError } from '@/core/money/parse';
 import { ok, type Result } from '@/core/result';
@@ -40,7 +41,10 @@ export const createConversionValues = (
   method: 'rate',
   chargedText: '',
   isSplitInOriginal: true,
-  ...(rate === null ? { rateText: '', isRateInverted: false } : formatRate(rate, locale)),
+  // A currency without decimals is usually quoted inversely, as in 1 EUR = 160 JPY.
+  ...(rate === null
+    ? { rateText: '', isRateInverted: decimalsOf(currency) === 0 }
+    : formatRate(rate, locale)),
 });
 
 /** Returns inputs that reproduce the stored `amountMinor` exactly, or null if there is no original currency. */
