@@ -12,23 +12,23 @@ export function Missing({ loading }: { loading?: boolean }) {
   const hasGroupList = useHasGroupList();
   const isOffline = useOffline();
   if (!loading && hasGroupList) return <NotFoundScreen />;
-  return <NotFoundScreen status={isOffline ? 'notSynced' : 'loading'} />;
+  return <NotFoundScreen reason={isOffline ? 'notSynced' : 'loading'} />;
 }
 
 /** The same screen for an unknown route. It does not require a session. */
-export function NotFoundScreen({ status = 'missing' }: { status?: 'missing' | 'notSynced' | 'loading' }) {
+export function NotFoundScreen({ reason = 'missing' }: { reason?: 'missing' | 'notSynced' | 'loading' }) {
   const { t } = useTranslation();
   return (
     <Screen>
       <Hero title={t('common.appName')} />
       <Body>
-        {status === 'loading' ? (
+        {reason === 'loading' ? (
           <SkeletonRows />
         ) : (
           <EmptyState
-            icon={status === 'missing' ? 'compass-outline' : 'cloud-offline-outline'}
-            title={t(`common.${status}.title`)}
-            hint={t(`common.${status}.hint`)}
+            icon={reason === 'missing' ? 'compass-outline' : 'cloud-offline-outline'}
+            title={t(`common.${reason}.title`)}
+            hint={t(`common.${reason}.hint`)}
           >
             <Button label={t('common.missing.home')} onPress={() => router.dismissTo('/')} />
           </EmptyState>
