@@ -49,6 +49,16 @@ class ListenSession {
     await this.postToChannel('AID=0', body);
   }
 
+  /**
+   * When the rules deny a listener, the emulator omits the snapshot marker for the session's other listeners, so a
+   * removed member would keep seeing the group. An empty write to `groups` makes it send the marker.
+   */
+  forceSnapshotAfterDenial(responseChunk: Buffer): void {
+    if (!responseChunk.includes('"cause":{"code":7')) return;
+    const url = new URL(`/v1/${this.database}/documents/groups/nonexistent`, this.channelUrl);
+    fetch(url, { method: 'DELETE', headers: { authorization: 'Bearer owner' } }).catch(() => undefined);
+  }
+
   private startIdleTimer(): void {
     this.idleTimer = setTimeout(async () => {
       await this.removeTargets();
@@ -98,7 +108,8 @@ export function startFirestoreProxy(ports: Ports, host: string): Server {
       url,
       { method: incoming.method, headers: incoming.headers, agent: false },
       (upstreamResponse) => {
-        if (!session) upstreamResponse.once('data', (chunk) => registerSession(url, body, String(chunk)));
+        if (session) upstreamResponse.on('data', (chunk: Buffer) => session.forceSnapshotAfterDenial(chunk));
+        else upstreamResponse.once('data', (chunk) => registerSession(url, body, String(chunk)));
         upstreamResponse.pipe(
           response.writeHead(upstreamResponse.statusCode ?? 502, upstreamResponse.headers),
         );

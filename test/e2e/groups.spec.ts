@@ -111,6 +111,7 @@ test('a deactivated member sees their balance instead of the group until reactiv
     open(anna, { path: `/groups/${group.id}/settings` }),
     open(ben),
   ]);
+  await expect(button(benPage, 'Activity, 1 unread')).toBeVisible();
 
   await confirmPersonAction(annaPage, 'Ben', 'Deactivate');
   await expect(text(benPage, 'You no longer have access to Flat')).toBeVisible();
