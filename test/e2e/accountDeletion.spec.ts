@@ -6,7 +6,7 @@ import { TEST_PASSWORD } from '@/dev/demo/people';
 import { unwrap } from '@/dev/scenario/person';
 import { expect, test } from './support/fixtures';
 import { setAirplaneMode, tolerate } from './support/network';
-import { button, field, rawStorage, text, toast } from './support/phone';
+import { button, field, rawStorage, restartApp, text, toast } from './support/phone';
 import { addExpenseWithReceipt } from './support/receipts';
 
 const CONFIRMATION_LABEL = 'Type DELETE to confirm';
@@ -93,7 +93,7 @@ test('a device that was closed during the deletion wipes itself at its next star
   await world.group(anna);
   const page = await open(anna);
   tolerate(page, /status of 400/);
-  await page.goto('about:blank');
+  await restartApp(page, 'about:blank');
 
   unwrap(await anna.call(deleteAccount, { confirmation: 'DELETE' }));
   await waitForErasure(world, anna);

@@ -4,7 +4,7 @@ import { getActivityEntry } from './support/activity';
 import { addExpense, createTrio } from './support/expenses';
 import { expect, test } from './support/fixtures';
 import { setAirplaneMode } from './support/network';
-import { button, go, heading } from './support/phone';
+import { button, go, heading, restartApp } from './support/phone';
 
 test('unread changes lead from the bell through the feed to the history of an expense', async ({
   world,
@@ -53,7 +53,7 @@ test('after an offline restart the feed lists cached and pending entries', async
   await addExpense(page, { amount: '12', title: 'Taxi' });
   await go(page, '/activity');
   await expect(page).toHaveURL(/activity$/);
-  await page.reload();
+  await restartApp(page);
 
   await expect(getActivityEntry(page, 'You added “Taxi”')).toContainText('Pending');
   await expect(getActivityEntry(page, 'Ben added “Dinner”')).toBeVisible();

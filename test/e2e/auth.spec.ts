@@ -12,7 +12,7 @@ import {
 } from './support/auth';
 import { expect, test } from './support/fixtures';
 import { tolerate } from './support/network';
-import { button, field, heading, setSwitches, text } from './support/phone';
+import { button, field, heading, restartApp, setSwitches, text } from './support/phone';
 
 async function openSignIn(open, options = {}) {
   const page = await open(null, options);
@@ -79,7 +79,7 @@ test('an unverified sign-in continues once a resent link is opened elsewhere', a
 
   await button(page, 'Send again').click();
   await expect(button(page, /Send again in \d+ s/)).toBeDisabled();
-  await page.reload();
+  await restartApp(page);
   await expect(heading(page, 'Check your inbox')).toBeVisible();
   await fetch(await waitForEmailLink(email, 'VERIFY_EMAIL'), { redirect: 'manual' });
   await expectSignedIn(page);
@@ -154,7 +154,7 @@ test('a magic link opened on another device asks for the address, and works once
   await button(secondDevice, 'Sign in').click();
   await expectSignedIn(secondDevice);
 
-  await firstDevice.goto(link);
+  await restartApp(firstDevice, link);
   await expect(text(firstDevice, 'The link was already used or replaced. Ask for a new one.')).toBeVisible();
 });
 
@@ -173,7 +173,7 @@ test('a password sign-in survives a restart', async ({ world, open }) => {
   const page = await openSignIn(open);
   await submitSignIn(page, anna.email);
   await expectSignedIn(page);
-  await page.reload();
+  await restartApp(page);
   await expectSignedIn(page);
 });
 
@@ -186,7 +186,7 @@ test('an expired sign-in keeps the outbox and sends it after the next sign-in', 
   await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();
 
   await world.auth.updateUser(anna.userId, { disabled: true });
-  await page.reload();
+  await restartApp(page);
   await expect(text(page, '1 unsent change is safe on this phone. Sign in again to send it.')).toBeVisible();
 
   await world.auth.updateUser(anna.userId, { disabled: false });
@@ -203,7 +203,7 @@ test('an invite opened before sign-up is shown as waiting until verification', a
 
   await submitSignUp(page, 'Giulia', createEmailAddress());
   await expect(heading(page, 'Check your inbox')).toBeVisible();
-  await page.goto('/invite/ABCD2345');
+  await restartApp(page, '/invite/ABCD2345');
   await expect(heading(page, 'Check your inbox')).toBeVisible();
   await expect(notice).toBeVisible();
 });

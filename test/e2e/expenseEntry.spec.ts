@@ -10,7 +10,7 @@ import {
   saveExpenseForm,
 } from './support/expenses';
 import { expect, test } from './support/fixtures';
-import { button, field, setSwitches, tab, text, toast } from './support/phone';
+import { button, field, restartApp, setSwitches, tab, text, toast } from './support/phone';
 
 async function openBlankForm({ world, open }) {
   const { anna, group, path } = await createTrio(world);
@@ -88,7 +88,7 @@ test('a remembered split applies to the next expense after a restart', async ({ 
   await saveExpenseForm(page);
   await expect(getEntryRow(page, 'Water')).not.toContainText('Pending');
 
-  await page.reload();
+  await restartApp(page);
   await addExpense(page, { amount: '80', title: 'Heating' });
   await expect(getEntryRow(page, 'Heating')).toContainText('your share €60.00');
 });

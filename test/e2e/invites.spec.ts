@@ -8,7 +8,7 @@ import {
   readInviteCode,
   submitInviteCode,
 } from './support/groups';
-import { button, field, heading, sheet, text } from './support/phone';
+import { button, field, heading, restartApp, sheet, text } from './support/phone';
 
 test('an invite link is remembered through sign-up', async ({ world, open }) => {
   const group = await world.group(await world.person('Anna'));
@@ -69,7 +69,7 @@ test('an invite link that starts the app opens the preview above Home', async ({
   const group = await world.group(await world.person('Anna'));
   const page = await open(await world.person('Ben'));
 
-  await page.goto(`/invite/${(await group.read()).inviteCode}`);
+  await restartApp(page, `/invite/${(await group.read()).inviteCode}`);
   await expect(heading(page, 'Flat')).toBeVisible();
   await button(page, 'Close').click();
 

@@ -6,7 +6,7 @@ import {
   listDeviceTokens,
   listReceivedPushes,
 } from './support/notifications';
-import { button, go, sheet, text } from './support/phone';
+import { button, go, restartApp, sheet, text } from './support/phone';
 
 test('a tap that launches the app opens an expense that is not on the device yet', async ({
   world,
@@ -18,7 +18,7 @@ test('a tap that launches the app opens an expense that is not on the device yet
   const message = { userId: ben.userId, path: `${path}/expenses/${group.id}dinner` };
   await page.evaluate((data) => window.quotino.notifier.setLaunchMessage(data), message);
 
-  await page.goto('about:blank');
+  await restartApp(page, 'about:blank');
   const fields = group.expenseFields(anna, { amountMinor: 1000 });
   await anna.run({ type: 'expense.add', groupId: group.id, expenseId: `${group.id}dinner`, fields });
   await page.goto('/');

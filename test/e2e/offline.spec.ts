@@ -10,7 +10,7 @@ import {
 import { expect, test } from './support/fixtures';
 import { createGroup, getGroupBalance } from './support/groups';
 import { setAirplaneMode, silenceServer } from './support/network';
-import { button, field, rawStorage, setSwitches, sheet, tab, text, toast } from './support/phone';
+import { button, field, rawStorage, restartApp, setSwitches, sheet, tab, text, toast } from './support/phone';
 
 const SYNC_TIMEOUT_MS = 60_000;
 
@@ -53,7 +53,7 @@ test('check 9: a pending expense survives a restart in airplane mode', async ({ 
   await setAirplaneMode(page, true);
   await addExpense(page, { amount: '12', title: 'Taxi' });
 
-  await page.reload();
+  await restartApp(page);
 
   await expect(getEntryRow(page, 'Groceries')).toBeVisible();
   await expect(getEntryRow(page, 'Taxi')).toContainText('Pending');
@@ -65,7 +65,7 @@ test('a cold start against a server that never answers works offline', async ({ 
   const { group, page } = await openSyncedGroup(world, open);
   const restoreServer = await silenceServer(page);
 
-  await page.reload();
+  await restartApp(page);
 
   await expect(getEntryRow(page, 'Groceries')).toBeVisible();
   await addExpense(page, { amount: '12', title: 'Taxi' });

@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { button, heading, text } from './support/phone';
+import { button, heading, restartApp, text } from './support/phone';
 
 test('the first launch shows four interactive cards in the device language, once', async ({ open }) => {
   const page = await open(null, { locale: 'it-IT', reducedMotion: 'no-preference' });
@@ -33,7 +33,7 @@ test('the first launch shows four interactive cards in the device language, once
 
   await button(page, 'Inizia').click();
   await expect(button(page, 'Accedi')).toBeVisible();
-  await page.goto('/');
+  await restartApp(page, '/');
   await expect(button(page, 'Accedi')).toBeVisible();
 });
 

@@ -12,7 +12,7 @@ import {
   restartWithoutBilling,
   setBillingFaults,
 } from './support/paywall';
-import { button, field, go, heading, setSwitches, tab, text, toast } from './support/phone';
+import { button, field, go, heading, restartApp, setSwitches, tab, text, toast } from './support/phone';
 
 const EXPENSE_LIMIT_REASON = 'You’ve used this month’s 30 expenses';
 
@@ -114,7 +114,7 @@ test('an expiry is picked up at the next start, and saved data stays readable', 
   await (await world.group(anna, { name: 'Lisbon' })).addExpense(anna, { title: 'Taxi' });
 
   await page.evaluate(() => window.quotino.emitStoreEvent('expire'));
-  await page.goto('/settings');
+  await restartApp(page, '/settings');
 
   await expect(page.getByTestId('usage-groups')).toContainText('2 of 1');
   await tab(page, 'Groups').click();

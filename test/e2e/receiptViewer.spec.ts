@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { readMediaFile } from '@/dev/functions/mediaDirectory';
 import { expect, test } from './support/fixtures';
 import { setAirplaneMode } from './support/network';
-import { button, heading, text } from './support/phone';
+import { button, heading, restartApp, text } from './support/phone';
 import { addExpenseWithReceipt, expectPhoto, locatePhoto } from './support/receipts';
 
 const STEP_COUNT = 10;
@@ -78,7 +78,7 @@ test('a member browses the group’s receipts', async ({ world, open }) => {
 
   await test.step('a photo already seen opens offline after a restart', async () => {
     await setAirplaneMode(page, true);
-    await page.reload();
+    await restartApp(page);
     await tiles.last().click();
     await expectPhoto(page, 'receipt-viewer');
   });

@@ -7,7 +7,7 @@ import { fillExpenseForm, getEntryRow, saveExpenseForm } from './support/expense
 import { expect, test } from './support/fixtures';
 import { setAirplaneMode } from './support/network';
 import { expectPaywall } from './support/paywall';
-import { button, field, go, sheet, signIn, text, toast } from './support/phone';
+import { button, field, go, restartApp, sheet, signIn, text, toast } from './support/phone';
 import {
   addExpenseWithReceipt,
   createReceiptPhoto,
@@ -156,7 +156,7 @@ test('a photo attached offline survives a restart and uploads on reconnect', asy
   await attachFromGallery(page, await createReceiptPhoto());
   await saveExpenseForm(page);
 
-  await page.reload();
+  await restartApp(page);
   await getEntryRow(page).click();
   await expectPhoto(page, 'receipt-card');
   await expect(text(page, 'Uploads when you’re online')).toBeVisible();

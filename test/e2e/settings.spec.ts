@@ -8,6 +8,7 @@ import {
   getRadio,
   heading,
   rawStorage,
+  restartApp,
   setSwitches,
   setVisibility,
   sheet,
@@ -83,7 +84,7 @@ test('the app lock covers every screen until authentication succeeds', async ({ 
   });
 
   await test.step('after a restart', async () => {
-    await answerPrompt(page, 'dismiss', () => page.reload());
+    await answerPrompt(page, 'dismiss', () => restartApp(page));
     await expect(heading(page, 'Quotino is locked')).toBeVisible();
     await expect(tab(page, 'Settings')).toBeHidden();
     await unlockApp();
@@ -127,7 +128,7 @@ test('the data of an expired sign-in can be wiped without signing in', async ({ 
   const page = await open(anna);
   tolerate(page, /Failed to load resource/);
   await world.auth.deleteUser(anna.userId);
-  await page.reload();
+  await restartApp(page);
   await button(page, 'Remove from this phone').click();
   await button(page, 'Sign out').click();
   await expect.poll(() => rawStorage(page)).not.toContain(anna.userId);

@@ -2,7 +2,18 @@ import { buildOwnPayoutsCommand, SAMPLE_IBANS } from '@/dev/demo/payouts';
 import { decodeBarcode } from './support/barcodes';
 import { expect, test } from './support/fixtures';
 import { setAirplaneMode } from './support/network';
-import { button, field, getRadio, go, heading, rawStorage, setSwitches, sheet, text } from './support/phone';
+import {
+  button,
+  field,
+  getRadio,
+  go,
+  heading,
+  rawStorage,
+  restartApp,
+  setSwitches,
+  sheet,
+  text,
+} from './support/phone';
 import { createDebt, getNet, getSettlePath, stubExternalLinks } from './support/settle';
 
 test('a partial payment by PayPal is recorded only when the payer confirms it', async ({ world, open }) => {
@@ -32,7 +43,7 @@ test('a partial payment by PayPal is recorded only when the payer confirms it', 
 
   await test.step('the question is asked again after a restart', async () => {
     await expect.poll(() => rawStorage(page)).toContain('/handoff');
-    await page.goto('/');
+    await restartApp(page, '/');
     await button(page, 'Yes, mark as paid').click();
     await expect
       .poll(() => group.rows('settlements'))
@@ -108,7 +119,7 @@ test('details saved in Settings let a fellow member settle by bank transfer whil
 
   await test.step('after an offline restart, the QR code holds the transfer', async () => {
     await setAirplaneMode(page, true);
-    await page.reload();
+    await restartApp(page);
     await getRadio(page, 'Bank transfer').click();
     await button(page, 'QR code').click();
     const image = await page.getByRole('img', { name: 'SEPA QR code' }).screenshot();

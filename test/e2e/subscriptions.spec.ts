@@ -5,7 +5,7 @@ import { SubscriptionScenario } from '@/dev/scenario/subscriptions';
 import { subscriptionFunctions } from '@/functions/src/subscriptions/triggers';
 import { expect, test } from './support/fixtures';
 import { setAirplaneMode } from './support/network';
-import { button, field, getVisibleByTestId, go, heading, tab, text } from './support/phone';
+import { button, field, getVisibleByTestId, go, heading, restartApp, tab, text } from './support/phone';
 import {
   confirmSubscriptionAction,
   getParticipantCheckbox,
@@ -192,7 +192,7 @@ test('the chosen sort order survives a restart', async ({ world, open }) => {
   await button(page, 'Next due').click();
   await page.getByRole('radio', { name: 'Name' }).click();
   await expect(button(page, 'Name')).toBeVisible();
-  await page.reload();
+  await restartApp(page);
   await expect(cards).toHaveText([/Audible/, /Spotify/]);
 });
 

@@ -2,7 +2,18 @@ import { createCard, DEFAULT_CARD_FIELDS } from '@/dev/demo/cards';
 import { buildOwnedCardsQuery } from '@/functions/src/wallet/documents';
 import { expect, test } from './support/fixtures';
 import { setAirplaneMode } from './support/network';
-import { button, field, go, heading, rawStorage, setSwitches, sheet, tab, text } from './support/phone';
+import {
+  button,
+  field,
+  go,
+  heading,
+  rawStorage,
+  restartApp,
+  setSwitches,
+  sheet,
+  tab,
+  text,
+} from './support/phone';
 import { getCardTile, getCardTiles, getCodeSymbol } from './support/wallet';
 
 const DEFAULT_CODE = DEFAULT_CARD_FIELDS.code;
@@ -111,7 +122,7 @@ test('a shared card that was never opened shows offline, two taps from a cold st
   await expect.poll(() => rawStorage(page)).toContain('wallet/cards');
 
   await setAirplaneMode(page, true);
-  await page.reload();
+  await restartApp(page);
   await tab(page, 'Wallet').click();
   await getCardTile(page, 'Supermarket').click();
   await expect(getCodeSymbol(page, 'EAN-13')).toBeVisible();

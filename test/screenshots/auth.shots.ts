@@ -1,7 +1,7 @@
 import { TEST_PASSWORD } from '@/dev/demo/people';
 import { createEmailAddress, openEmailLink } from '../e2e/support/auth';
 import { tolerate } from '../e2e/support/network';
-import { button, field, go, heading, setSwitches } from '../e2e/support/phone';
+import { button, field, go, heading, restartApp, setSwitches } from '../e2e/support/phone';
 import { tour } from './capture';
 
 tour('auth', async ({ world, open, shot, t }) => {
@@ -65,7 +65,7 @@ tour('auth', async ({ world, open, shot, t }) => {
 
   const { uid } = await world.auth.getUserByEmail(email);
   await world.auth.updateUser(uid, { disabled: true });
-  await page.reload();
+  await restartApp(page);
   await button(page, t('auth.expired.remove')).waitFor();
   await shot(page, 'expired');
   await pressButton('auth.signIn.forgot');

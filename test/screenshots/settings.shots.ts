@@ -2,7 +2,7 @@ import { sendSupportRequest } from '@/core/support/requests';
 import { TEST_PASSWORD } from '@/dev/demo/people';
 import { createEmailAddress } from '../e2e/support/auth';
 import { setAirplaneMode } from '../e2e/support/network';
-import { button, field, go, heading } from '../e2e/support/phone';
+import { button, field, go, heading, restartApp } from '../e2e/support/phone';
 import { expect } from '../e2e/support/fixtures';
 import { tour } from './capture';
 
@@ -58,7 +58,7 @@ tour('settings', async ({ world, open, shot, t }) => {
   await page.getByRole('radio', { name: t('settings.themes.system') }).click();
   await pressButton('auth.signOut.action');
   await shot(page, 'sign-out');
-  await page.reload();
+  await restartApp(page);
   await heading(page, t('settings.lock.locked')).waitFor();
   await shot(page, 'locked');
 });

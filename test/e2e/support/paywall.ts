@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import type { BillingFaults } from '@/dev/standins/billingClient';
-import { button, heading } from './phone';
+import { button, heading, restartApp } from './phone';
 
 export const getPaywall = (page: Page) => page.getByTestId('paywall');
 
@@ -15,5 +15,5 @@ export const setBillingFaults = (page: Page, faults: Partial<BillingFaults>) =>
 
 export async function restartWithoutBilling(page: Page) {
   await page.addInitScript(() => (window.quotino = { hidePanel: true, omitBilling: true }));
-  await page.reload();
+  await restartApp(page);
 }

@@ -1,5 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
+const STORAGE_IDLE_MS = 400;
+
 // Screens lower in the stack stay in the page, hidden, so every locator here asks for what is visible.
 const visible = { visible: true };
 
@@ -56,3 +58,15 @@ export const rawStorage = (page: Page): Promise<string> =>
     }
     return parts.join('\n');
   });
+
+/** Restarts the app at `url`, by default the current one, once its background disk writes have finished. */
+export async function restartApp(page: Page, url?: string) {
+  let previousState;
+  let state = await rawStorage(page);
+  while (state !== previousState) {
+    await page.waitForTimeout(STORAGE_IDLE_MS);
+    previousState = state;
+    state = await rawStorage(page);
+  }
+  await (url ? page.goto(url) : page.reload());
+}
