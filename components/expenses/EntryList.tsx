@@ -1,14 +1,17 @@
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CardSlice } from '@/components/ui/Card';
 import { List } from '@/components/ui/List';
+import { Notice } from '@/components/ui/Notice';
 import { useScrollProps } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useFormat } from '@/components/ui/useFormat';
 import { buildTimeline, isMonthHeader, type TimelineItem } from '@/core/expenses/timeline';
 import type { Entry } from '@/core/model/rows';
+import { useOffline } from '@/lib/session/hooks';
 import type { Ledger } from '@/lib/sync/ledger';
 import { EntryRow } from './EntryRow';
 
@@ -66,9 +69,15 @@ export function EntryList({ ledger, entries, emptyState, hasFloatingButton, scro
 }
 
 function LoadingFooter() {
+  const { t } = useTranslation();
+  const isOffline = useOffline();
   return (
     <View className="pt-3">
-      <SkeletonRows count={4} />
+      {isOffline ? (
+        <Notice icon="cloud-offline-outline" text={t('balances.statement.incompleteOffline')} />
+      ) : (
+        <SkeletonRows count={4} />
+      )}
     </View>
   );
 }
