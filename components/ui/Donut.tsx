@@ -86,7 +86,7 @@ export function Donut<Id extends string>(props: Props<Id>) {
           ))}
         </Svg>
       </Animated.View>
-      <View className="absolute inset-0 items-center justify-center px-4" style={TAPS.none}>
+      <View className="absolute inset-0 items-center justify-center px-5.5" style={TAPS.none}>
         {children}
       </View>
       {/* It must stay childless: `locationX` and `locationY` are relative to the innermost touched view. */}

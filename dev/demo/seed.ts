@@ -4,19 +4,22 @@ import { seedCards } from './cards';
 import { seedGroups } from './groups';
 import { seedPayouts } from './payouts';
 import { seedReceipts } from './receipts';
+import { seedRecentActivity } from './recentActivity';
 import { seedSubscriptions } from './subscriptions';
 
-/** Fills new emulators with made-up data, through the same commands that the app sends. */
+const FEATURE_SEEDERS = [seedSubscriptions, seedPayouts, seedCards, seedReceipts, seedRecentActivity];
+
+/** Seeds the emulators on `ports` with fictional data, through the real command handlers, unless a user exists. */
 export async function seedIfEmpty(ports: Ports): Promise<void> {
   const world = openWorld(PROJECT_ID);
-  const triggers = (verb: string) =>
-    fetch(`http://${LOOPBACK}:${ports.hub}/functions/${verb}BackgroundTriggers`, { method: 'PUT' });
+  const switchTriggers = (action: 'enable' | 'disable') =>
+    fetch(`http://${LOOPBACK}:${ports.hub}/functions/${action}BackgroundTriggers`, { method: 'PUT' });
 
   if ((await world.query({ collection: 'users', where: [], limit: 1 })).length === 0) {
-    await triggers('disable');
+    await switchTriggers('disable');
     const demo = await seedGroups(world);
-    for (const seed of [seedSubscriptions, seedPayouts, seedCards, seedReceipts]) await seed(demo);
-    await triggers('enable');
+    for (const seedFeature of FEATURE_SEEDERS) await seedFeature(demo);
+    await switchTriggers('enable');
   }
   await world.close();
 }
