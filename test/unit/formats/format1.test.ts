@@ -10,6 +10,7 @@ import { openMemorySession } from '@/test/support/memorySession';
 import { createMemoryWorld } from '@/test/support/memoryWorld';
 import { createMemoryMedia } from '@/test/support/receiptDevice';
 import { createMemoryFiles } from '@/test/support/receiptFiles';
+import { waitForState } from '@/test/support/stores';
 // Version 1.0.0 wrote these two files. Never edit or regenerate them: a later format adds a migration.
 import deviceSample from './format1/device.json';
 import firestoreSample from './format1/firestore.json';
@@ -33,14 +34,6 @@ const listSampleDocuments = (collection) =>
 const [sampleGroup] = listSampleDocuments('groups');
 const openSampleCipher = () => openCipher({ get: async (name) => deviceSample.secrets[name] });
 const createSampleStorage = () => createMemoryStorage(new Map(Object.entries(deviceSample.storage)));
-
-function waitForState(store, predicate) {
-  return new Promise((resolve) => {
-    const checkState = (state) => predicate(state) && resolve(state);
-    store.subscribe(checkState);
-    checkState(store.getState());
-  });
-}
 
 async function openSampleServer() {
   const { media, admin, storedFiles } = createMemoryMedia(sampleGroup.creatorId, () => SAMPLE_TIME);
