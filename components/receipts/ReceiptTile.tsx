@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { PendingPill } from '@/components/common/PendingPill';
+import { FittedAmount } from '@/components/ui/FittedAmount';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
 import { useFormat } from '@/components/ui/useFormat';
@@ -32,9 +33,7 @@ export const ReceiptTile = memo(function ReceiptTile({ expense, currency, isPend
         <Text variant="small" ink="muted" numberOfLines={1}>
           {title}
         </Text>
-        <Text variant="label" numeric numberOfLines={1} adjustsFontSizeToFit>
-          {format.money(expense.amountMinor, currency)}
-        </Text>
+        <FittedAmount amount={format.money(expense.amountMinor, currency)} preferredSize={13} ink="ink" />
       </View>
       {isPending && (
         <View className="absolute top-1.5 left-1.5 max-w-[90%]">
