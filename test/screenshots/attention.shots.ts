@@ -11,8 +11,9 @@ tour('attention', async ({ world, open, shot, t }) => {
   await shot(page, 'empty');
 
   async function submitForm(label) {
+    const formUrl = page.url();
     await button(page, label).click();
-    await button(page, label).waitFor({ state: 'hidden' });
+    await page.waitForURL((url) => url.href !== formUrl);
   }
 
   async function saveExpense(route, amount, title) {

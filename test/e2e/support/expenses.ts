@@ -64,7 +64,9 @@ export async function fillExpenseForm(page: Page, input: ExpenseInput) {
 
 /** Presses Save and waits until the form has closed. */
 export async function saveExpenseForm(page: Page) {
+  const formUrl = page.url();
   await getSaveButton(page).click();
+  await expect(page).not.toHaveURL(formUrl);
   await expect(getSaveButton(page)).toBeHidden();
 }
 
