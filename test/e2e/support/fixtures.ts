@@ -1,14 +1,12 @@
 import { test as base, expect, type Browser, type BrowserContextOptions, type Page } from '@playwright/test';
-import { LOOPBACK, PROJECT_ID } from '@/dev/ports';
+import { PROJECT_ID } from '@/dev/ports';
 import { openWorld } from '@/dev/scenario/emulated';
 import type { Person } from '@/dev/scenario/person';
 import { SCENARIO_TIME_ZONE } from '@/dev/scenario/world';
-import { TEST_PORTS } from '@/test/emulators';
 import { APP_URL } from './config';
+import { clearFirestore, startListenerRefresh } from './firestore';
 import { watchForProblems } from './network';
 import { go, signIn } from './phone';
-
-const DOCUMENTS_URL = `http://${LOOPBACK}:${TEST_PORTS.firestore}/emulator/v1/projects/${PROJECT_ID}/databases/(default)/documents`;
 
 interface PhoneOptions extends BrowserContextOptions {
   path?: string;
@@ -18,8 +16,8 @@ interface PhoneOptions extends BrowserContextOptions {
 }
 
 interface Fixtures {
-  /** If true, all documents are deleted after each test. It requires a single worker. */
-  clearsFirestore: boolean;
+  /** True if no other test runs concurrently. All documents are then deleted after each test. */
+  isOnlyWorker: boolean;
   /** Makes this test's starting data. Every account is new, so tests run side by side. */
   world: ReturnType<typeof openWorld>;
   /** Opens the app on a new phone, signed in as the person, or with null signed out. */
@@ -27,13 +25,14 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
-  clearsFirestore: [false, { option: true }],
+  isOnlyWorker: [false, { option: true }],
 
-  world: async ({ clearsFirestore }, provide) => {
+  world: async ({ isOnlyWorker }, provide) => {
     const world = openWorld(PROJECT_ID);
+    const finishTest = isOnlyWorker ? clearFirestore : startListenerRefresh(world.firestore);
     await provide(world);
+    await finishTest();
     await world.close();
-    if (clearsFirestore) await fetch(DOCUMENTS_URL, { method: 'DELETE' });
   },
 
   open: async ({ browser: defaultBrowser }, provide) => {
